@@ -152,7 +152,7 @@ function createPlugins(isRelease: boolean): ExpoConfig['plugins'] {
     ],
     [
       path.join(__dirname, 'plugins/withAndroidQuerySchemes.js'),
-      { schemes: ['google.navigation', 'waze'] },
+      { schemes: ['google.streetview', 'waze'] },
     ],
   ];
 }

@@ -19,7 +19,7 @@ describe('listInstalledNavigationApps', () => {
   });
 
   it('lists only Waze on an Android phone that has only Waze', async () => {
-    const canOpenUrl = createCanOpenUrl('waze');
+    const canOpenUrl = createCanOpenUrl('waze', 'google.navigation');
 
     expect(await listInstalledNavigationApps(canOpenUrl, 'android')).toEqual(['waze']);
   });

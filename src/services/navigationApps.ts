@@ -12,7 +12,8 @@ export const PROBE_URLS: Record<MobilePlatform, { appId: NavigationAppId; url: s
     { appId: 'waze', url: 'waze://' },
   ],
   android: [
-    { appId: 'google', url: 'google.navigation:q=0,0' },
+    // Waze handles `google.navigation:` too, so that scheme cannot identify Google Maps.
+    { appId: 'google', url: 'google.streetview:cbll=0,0' },
     { appId: 'waze', url: 'waze://' },
   ],
 };
@@ -46,7 +47,7 @@ export function buildDirectionsUrl(
         const query = formatQuery({ saddr: from, daddr: to, directionsmode: 'driving' });
         return `comgooglemaps://?${query}`;
       }
-      // `google.navigation:` accepts no origin; a Maps URL does, and opens the same app.
+      // Unlike `google.navigation:`, a Maps URL accepts an origin.
       const query = formatQuery({ api: '1', origin: from, destination: to, travelmode: 'driving' });
       return `https://www.google.com/maps/dir/?${query}`;
     }
