@@ -1,5 +1,22 @@
 -- Up Migration
 
+-- Haversine distance with R = 6371 km, as on the device.
+CREATE FUNCTION calculate_distance_km(lat1 float8, lon1 float8, lat2 float8, lon2 float8)
+RETURNS float8 LANGUAGE sql IMMUTABLE PARALLEL SAFE AS $$
+  SELECT 2 * 6371 * asin(least(1, sqrt(
+    sin(radians(lat2 - lat1) / 2) ^ 2
+    + cos(radians(lat1)) * cos(radians(lat2)) * sin(radians(lon2 - lon1) / 2) ^ 2
+  )))
+$$;
+
+-- The planner inlines this function, so that the latitude band can use an index.
+CREATE FUNCTION is_within_radius(
+  lat float8, lon float8, center_lat float8, center_lon float8, radius_km float8
+) RETURNS boolean LANGUAGE sql IMMUTABLE PARALLEL SAFE AS $$
+  SELECT lat BETWEEN center_lat - radius_km / 111 AND center_lat + radius_km / 111
+    AND calculate_distance_km(lat, lon, center_lat, center_lon) <= radius_km
+$$;
+
 CREATE TABLE competitions (
   id text PRIMARY KEY,
   name text NOT NULL,
@@ -34,6 +51,8 @@ CREATE TABLE stadiums (
   photo_page_url text
 );
 
+CREATE INDEX stadiums_position_index ON stadiums (lat, lon);
+
 CREATE TABLE clubs (
   id text PRIMARY KEY,
   name text NOT NULL,
@@ -66,11 +85,23 @@ CREATE TABLE matches (
   status text NOT NULL CHECK (status IN ('scheduled', 'postponed', 'cancelled', 'played')),
   round_name text,
   updated_at timestamptz NOT NULL,
+  -- The match is upcoming before this instant: while it can be in progress and, if its time is
+  -- unconfirmed, to the end of its day at the stadium. Null once played.
+  upcoming_until timestamptz GENERATED ALWAYS AS (
+    CASE WHEN status <> 'played' THEN greatest(
+      kickoff_utc AT TIME ZONE 'UTC' + interval '3 hours',
+      CASE WHEN NOT kickoff_confirmed THEN
+        date_trunc('day', kickoff_utc AT TIME ZONE 'UTC' + stadium_utc_offset_minutes * interval '1 minute')
+        + interval '1 day' - stadium_utc_offset_minutes * interval '1 minute'
+      END
+    ) AT TIME ZONE 'UTC' END
+  ) STORED,
   CHECK (has_kickoff_time OR NOT kickoff_confirmed)
 );
 
 CREATE INDEX matches_stadium_kickoff_index ON matches (stadium_id, kickoff_utc);
 CREATE INDEX matches_competition_kickoff_index ON matches (competition_id, kickoff_utc);
+CREATE INDEX matches_competition_upcoming_index ON matches (competition_id, upcoming_until);
 CREATE INDEX matches_home_club_kickoff_index ON matches (home_club_id, kickoff_utc);
 CREATE INDEX matches_away_club_kickoff_index ON matches (away_club_id, kickoff_utc);
 
@@ -98,4 +129,4 @@ CREATE TRIGGER increment_data_version AFTER INSERT OR UPDATE OR DELETE OR TRUNCA
 -- Down Migration
 
 DROP TABLE matches, clubs, stadiums, competitions, data_version;
-DROP FUNCTION increment_data_version;
+DROP FUNCTION increment_data_version, is_within_radius, calculate_distance_km;
