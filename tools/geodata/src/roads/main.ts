@@ -1,0 +1,28 @@
+import { writeFile } from 'node:fs/promises';
+import path from 'node:path';
+
+import { connectRoads } from './connectRoads.js';
+import { contractSegments } from './contractSegments.js';
+import { MISSING_CROSSINGS } from './corrections.js';
+import { encodeRoadGraph } from './encodeRoadGraph.js';
+import { rasterizeLand } from './rasterizeLand.js';
+import { readRings, readRoads } from './readRoads.js';
+
+const OUTPUT_URL = new URL('../../../../server/data/road-graph.bin.gz', import.meta.url);
+
+const naturalEarthDirectory = process.argv[2];
+if (!naturalEarthDirectory) {
+  console.error('Usage: npm run build:roads -- <Natural Earth directory>');
+  process.exit(2);
+}
+
+const [roads, landRings, lakeRings] = await Promise.all([
+  readRoads(path.join(naturalEarthDirectory, 'cultural/ne_10m_roads.shp')),
+  readRings(path.join(naturalEarthDirectory, 'physical/ne_10m_land.shp')),
+  readRings(path.join(naturalEarthDirectory, 'physical/ne_10m_lakes.shp')),
+]);
+const graph = contractSegments(connectRoads([...roads, ...MISSING_CROSSINGS]));
+const file = encodeRoadGraph(graph, rasterizeLand([...landRings, ...lakeRings]));
+await writeFile(OUTPUT_URL, file);
+
+console.log(`${graph.nodeCount} nodes, ${graph.edges.length} edges, ${file.length} bytes`);

@@ -1,0 +1,33 @@
+import { listSegments, type Point } from './geometry.js';
+
+const CELLS_PER_DEGREE = 100;
+const COLUMN_COUNT = 360 * CELLS_PER_DEGREE;
+const MIN_LAT = -57;
+const MAX_LAT = 72;
+
+/**
+ * A run-length land mask with cells of 0.01°: the ascending indexes (row × 36,000 + column) of the
+ * cells at which water changes to land or back. Rings combine by the even-odd rule, so lake
+ * outlines cut holes in the land.
+ */
+export function rasterizeLand(rings: Point[][]): number[] {
+  const transitionCells = new Set<number>();
+
+  for (const [start, end] of rings.flatMap(listSegments)) {
+    const [south, north] = start[1] < end[1] ? [start, end] : [end, start];
+    const firstRow = getFirstRowAbove(Math.max(south[1], MIN_LAT));
+    const endRow = getFirstRowAbove(Math.min(north[1], MAX_LAT));
+    for (let row = firstRow; row < endRow; row += 1) {
+      const lat = (row + 0.5) / CELLS_PER_DEGREE - 90;
+      const lon = south[0] + ((lat - south[1]) / (north[1] - south[1])) * (north[0] - south[0]);
+      const cell = row * COLUMN_COUNT + Math.round((lon + 180) * CELLS_PER_DEGREE);
+      // Two transitions in one cell cancel out.
+      if (!transitionCells.delete(cell)) transitionCells.add(cell);
+    }
+  }
+  return [...transitionCells].sort((a, b) => a - b);
+}
+
+function getFirstRowAbove(lat: number): number {
+  return Math.ceil((lat + 90) * CELLS_PER_DEGREE - 0.5);
+}
