@@ -144,7 +144,7 @@ function createPlugins(isRelease: boolean): ExpoConfig['plugins'] {
     [
       'expo-splash-screen',
       {
-        imageWidth: 200,
+        imageWidth: 160,
         image: resolveIdentityAsset('splash-light.png'),
         backgroundColor: LIGHT_BACKGROUND,
         dark: { image: resolveIdentityAsset('splash-dark.png'), backgroundColor: DARK_BACKGROUND },
