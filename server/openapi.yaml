@@ -441,7 +441,7 @@ components:
       additionalProperties: false
       required: [installId, platform, events]
       properties:
-        installId: { type: string, format: uuid }
+        installId: { type: string, format: uuid, maxLength: 36 }
         platform: { type: string, enum: [ios, android, other] }
         events:
           type: array

@@ -16,7 +16,7 @@ interface SearchableEntity {
 const SELECT_SEARCHABLE_ENTITIES = `
   SELECT 'club' AS kind, clubs.id,
     ARRAY[clubs.name, short_name] || clubs.aliases || nicknames AS names,
-    coalesce(city, '') AS context,
+    concat_ws(' ', abbreviation, city) AS context,
     least(coalesce(capacity, 0) / 100000.0, 1)::real AS weight,
     league_id IS NOT NULL AS "isCovered"
   FROM clubs LEFT JOIN stadiums ON stadiums.id = home_stadium_id

@@ -1,4 +1,4 @@
-import { normalizeName } from '../text/normalizeName.js';
+import { splitWords } from '../text/splitWords.js';
 
 /** Stored names get both spellings, so that either finds them. */
 const WORD_SYNONYMS = new Map([
@@ -12,10 +12,6 @@ const WORD_SYNONYMS = new Map([
 ]);
 
 const UMLAUT_SPELLINGS: Record<string, string> = { ä: 'ae', ö: 'oe', ü: 'ue' };
-
-export function splitWords(text: string): string[] {
-  return normalizeName(text).split(' ').filter(Boolean);
-}
 
 /** Returns every word by which `text` can be found, in tsvector syntax. */
 export function formatIndexedWords(text: string): string {

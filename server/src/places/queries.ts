@@ -1,0 +1,92 @@
+import type { Schemas } from '../api.js';
+import { defineStatement } from '../db/statement.js';
+
+export type PlaceRow = Omit<Schemas['Place'], 'country'>;
+
+const MAX_PLACE_COUNT = 6;
+const MAX_CANDIDATE_COUNT = 30;
+
+// Scores are in units of log10(population): a bonus of 1 equals ten times the population.
+
+/** Without it, "Newcastle" would be the larger one in South Africa. */
+const STADIUM_BONUS = `
+  CASE WHEN EXISTS (
+    SELECT FROM stadiums
+    WHERE stadiums.lat BETWEEN places.lat - 0.12 AND places.lat + 0.12
+      AND stadiums.lon BETWEEN places.lon - 0.18 AND places.lon + 0.18
+      AND (SELECT true FROM matches WHERE stadium_id = stadiums.id LIMIT 1)
+  ) THEN 1 ELSE 0 END`;
+
+/** Large cities have alternate names for almost every short prefix, hence the penalty. */
+const PREFIX_SCORE = `
+  weight + CASE
+    WHEN normalized_name = $1 THEN 0.7
+    WHEN alternate_name IS NOT NULL THEN -1
+    WHEN starts_with(normalized_name, $1 || ' ') THEN 0.4
+    ELSE 0
+  END`;
+
+/** A range, because a prepared LIKE cannot use an index. */
+const hasPrefix = (prefix: string) =>
+  `normalized_name >= ${prefix} AND normalized_name < ${prefix} || chr(1114111)`;
+
+/** The predicate of place_names_major_index: 10,000 people, or 100,000 for an alternate name. */
+const IS_MAJOR = 'weight >= 4';
+
+/** `names` is a query for place_id, alternate_name and score. */
+const selectBestPlaces = (names: string) => `
+  SELECT name AS label, lat, lon, region, country_code AS "countryCode",
+    matched_name AS "matchedName"
+  FROM (
+    SELECT place_id, max(score) AS score,
+      (array_agg(alternate_name ORDER BY score DESC, length(alternate_name), alternate_name))[1]
+        AS matched_name
+    FROM (${names} ORDER BY score DESC, place_id LIMIT ${MAX_CANDIDATE_COUNT}) AS names
+    GROUP BY place_id
+  ) AS candidates JOIN places ON id = place_id
+  ORDER BY score + ${STADIUM_BONUS} DESC, id
+  LIMIT ${MAX_PLACE_COUNT}`;
+
+const SCORED_NAMES = `SELECT place_id, alternate_name, ${PREFIX_SCORE} AS score FROM place_names`;
+
+export const selectPlacesByPrefix = defineStatement<[prefix: string], PlaceRow>(
+  selectBestPlaces(`${SCORED_NAMES} WHERE ${hasPrefix('$1')}`),
+);
+
+/** Lists a minor place only if `prefix` is its whole name. */
+export const selectPlacesByShortPrefix = defineStatement<[prefix: string], PlaceRow>(
+  selectBestPlaces(`
+    ${SCORED_NAMES} WHERE ${hasPrefix('$1')} AND ${IS_MAJOR}
+    UNION ALL ${SCORED_NAMES} WHERE normalized_name = $1 AND NOT ${IS_MAJOR}`),
+);
+
+/** `words` are the first whole words of the name; `area` is a region's code or name prefix. */
+export const selectPlacesInArea = defineStatement<
+  [words: string, area: string, countryCodes: string[]],
+  PlaceRow
+>(
+  selectBestPlaces(`
+    ${SCORED_NAMES} JOIN places ON id = place_id
+    WHERE normalized_name >= $1 AND normalized_name < $1 || '!' AND (
+      country_code = ANY ($3) OR starts_with(normalized_region, $2) OR normalized_region_code = $2
+    )`),
+);
+
+/**
+ * Major places whose name is within `maxDistance` edits of `name` and has its first letter, or
+ * is one of `variants`.
+ */
+export const selectPlacesBySpelling = defineStatement<
+  [name: string, maxDistance: number, variants: string[]],
+  PlaceRow
+>(
+  selectBestPlaces(`
+    SELECT place_id, alternate_name, weight - levenshtein(normalized_name, $1) AS score
+    FROM place_names
+    WHERE ${hasPrefix('left($1, 1)')} AND ${IS_MAJOR}
+      AND abs(length(normalized_name) - length($1)) <= $2
+      AND levenshtein_less_equal(normalized_name, $1, $2) <= $2
+    UNION ALL
+    SELECT place_id, alternate_name, weight - 1 FROM place_names
+    WHERE normalized_name = ANY ($3) AND ${IS_MAJOR}`),
+);

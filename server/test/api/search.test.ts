@@ -1,0 +1,139 @@
+import { beforeAll, describe, expect, it } from 'vitest';
+import type { Schemas } from '../../src/api.js';
+import { setUpTestDatabase } from '../support/database.js';
+import { getIds, seedDatabase, type Row } from '../support/seed.js';
+import { setUpTestServer } from '../support/server.js';
+
+const { pool, url } = setUpTestDatabase();
+const api = setUpTestServer(url);
+
+const search = (q: string) => api.getBody<Schemas['SearchResults']>('/v1/search', { q });
+
+function buildClub(id: string, name: string, shortName: string, columns: object = {}): Row {
+  return { id, name, short_name: shortName, abbreviation: '-', ...columns };
+}
+
+function buildMatch(home: string, away: string, stadiumId: string, date: string): Row {
+  return {
+    id: `${home}-${away}`,
+    home_club_id: home,
+    away_club_id: away,
+    stadium_id: stadiumId,
+    kickoff_utc: `${date}T15:00Z`,
+  };
+}
+
+beforeAll(() =>
+  seedDatabase(pool, {
+    competitions: [{ id: 'ger1', name: 'Bundesliga', country_name: 'Germany' }],
+    stadiums: [
+      { id: 'emirates', name: 'Emirates Stadium', aliases: ['Ashburton Grove'], capacity: 60000 },
+      { id: 'st-james-park', name: 'St James’ Park', city: 'Newcastle upon Tyne' },
+      { id: 'westfalen', name: 'Signal Iduna Park', city: 'Dortmund', capacity: 81365 },
+      { id: 'rote-erde', name: 'Stadion Rote Erde', city: 'Dortmund', capacity: 9999 },
+      { id: 'rheinenergie', name: 'RheinEnergieStadion', city: 'Köln' },
+    ],
+    clubs: [
+      buildClub('arsenal', 'Arsenal FC', 'Arsenal FC', { home_stadium_id: 'emirates' }),
+      buildClub('arsenal-tula', 'Arsenal Tula', 'Arsenal'),
+      buildClub('tottenham', 'Tottenham Hotspur', 'Tottenham', { nicknames: ['Spurs'] }),
+      buildClub('man-united', 'Manchester United', 'Manchester United'),
+      buildClub('gladbach', 'Borussia Mönchengladbach', 'Gladbach'),
+      buildClub('dortmund', 'Borussia Dortmund', 'Dortmund', { home_stadium_id: 'westfalen' }),
+      buildClub('psg', 'Paris Saint-Germain', 'Paris SG', { abbreviation: 'PSG' }),
+      buildClub('fortuna', 'Fortuna Düsseldorf', 'Fortuna'),
+      buildClub('widzew', 'Widzew Łódź', 'Widzew'),
+      buildClub('brondby', 'Brøndby IF', 'Brøndby'),
+      buildClub('koln', '1. FC Köln', 'Köln', { home_stadium_id: 'rheinenergie' }),
+    ],
+    matches: [
+      buildMatch('chelsea', 'arsenal', 'stamford-bridge', '2027-04-03'),
+      buildMatch('arsenal', 'chelsea', 'emirates', '2027-02-06'),
+      buildMatch('arsenal', 'man-united', 'emirates', '2027-01-16'),
+      buildMatch('dortmund', 'gladbach', 'westfalen', '2027-01-23'),
+      buildMatch('koln', 'dortmund', 'rheinenergie', '2027-01-16'),
+      buildMatch('dortmund', 'fortuna', 'westfalen', '2027-01-02'),
+    ],
+  }),
+);
+
+describe('GET /v1/search', () => {
+  it.each([
+    ['Spurs', 'tottenham'],
+    ['Man Utd', 'man-united'],
+    ['Gladbach', 'gladbach'],
+    ['moenchengladbach', 'gladbach'],
+    ['PSG', 'psg'],
+    ['paris st germain', 'psg'],
+    ['dusseldorf', 'fortuna'],
+    ['lodz', 'widzew'],
+    ['brondby', 'brondby'],
+    ['Cologne', 'koln'],
+  ])('finds the club for "%s"', async (query, expectedId) => {
+    expect(getIds((await search(query)).clubs)).toEqual([expectedId]);
+  });
+
+  it.each([
+    ["St James' Park", 'st-james-park'],
+    ['saint james park', 'st-james-park'],
+    ['ashburton', 'emirates'],
+    ['arsenal stadium', 'emirates'],
+  ])('finds the stadium for "%s"', async (query, expectedId) => {
+    expect(getIds((await search(query)).stadiums)).toEqual([expectedId]);
+  });
+
+  it.each(['bundes', 'germany'])('finds the competition for "%s"', async (query) => {
+    expect(getIds((await search(query)).competitions)).toEqual(['ger1']);
+  });
+
+  it('finds the club, the stadiums of the city and the next matches by a word prefix', async () => {
+    expect(await search('dortm')).toMatchObject({
+      clubs: [{ id: 'dortmund' }],
+      stadiums: [{ id: 'westfalen' }, { id: 'rote-erde' }],
+      matches: [{ id: 'koln-dortmund' }, { id: 'dortmund-gladbach' }],
+    });
+  });
+
+  it('ranks a club with fixtures above an exact name without any', async () => {
+    expect(getIds((await search('arsenal')).clubs)).toEqual(['arsenal', 'arsenal-tula']);
+  });
+
+  it.each(['arsenal chelsea', 'arsenal v chelsea', 'Chelsea vs. Arsenal', 'arsenal - chel'])(
+    'finds both meetings for "%s"',
+    async (query) => {
+      expect(getIds((await search(query)).matches)).toEqual(['arsenal-chelsea', 'chelsea-arsenal']);
+    },
+  );
+
+  it('finds a match when a club name has several words', async () => {
+    expect(getIds((await search('man utd arsenal')).matches)).toEqual(['arsenal-man-united']);
+  });
+
+  it('keeps the first club while the second is not typed yet', async () => {
+    expect(getIds((await search('dortmund v')).clubs)).toEqual(['dortmund']);
+  });
+
+  it('includes the entities of the matches in related', async () => {
+    expect((await search('gladbach')).related).toMatchObject({
+      clubs: [{ id: 'dortmund' }, { id: 'gladbach' }],
+      stadiums: [{ id: 'westfalen' }],
+      competitions: [{ id: 'eng1' }],
+    });
+  });
+
+  it('includes the home stadium of a club that plays away in related', async () => {
+    expect(getIds((await search('1. fc koln')).related.stadiums)).toEqual(['rheinenergie']);
+  });
+
+  it.each(['100%', 'ars%', '__', "' OR 1=1 --", '!&|:*()', 'arsenal dortmund'])(
+    'finds nothing for "%s"',
+    async (query) => {
+      expect(await search(query)).toMatchObject({
+        clubs: [],
+        stadiums: [],
+        competitions: [],
+        matches: [],
+      });
+    },
+  );
+});
