@@ -19,13 +19,14 @@ export type DataRow<Entries extends v.ObjectEntries> = v.InferOutput<
   v.ObjectSchema<Entries, undefined>
 >;
 
+export function describeIssue(issue: v.BaseIssue<unknown>): string {
+  return `${v.getDotPath(issue)} ${issue.message}, received "${String(issue.input)}"`;
+}
+
 function parseRow<Entries extends v.ObjectEntries>(entries: Entries, values: unknown) {
   const result = v.safeParse(v.object(entries), values, { abortEarly: true });
   if (result.success) return result.output;
-  const [issue] = result.issues;
-  throw new InputError(
-    `${v.getDotPath(issue)} ${issue.message}, received "${String(issue.input)}"`,
-  );
+  throw new InputError(describeIssue(result.issues[0]));
 }
 
 /**

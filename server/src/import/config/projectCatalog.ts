@@ -1,3 +1,4 @@
+import { createPhotoUrls } from '../catalog/photo.js';
 import { InputError } from '../InputError.js';
 import { associationCodeCell } from './associations.js';
 import {
@@ -66,7 +67,11 @@ export async function readProjectCatalog(dataDirectory: string): Promise<Catalog
   const stadiums = await readDataTable(
     dataDirectory,
     { fileName: 'stadiums.csv', entries: stadiumEntries, requiredColumns: ['id', 'lat', 'lon'] },
-    (row): StadiumRow => ({ ...row, origin: 'project' }),
+    (row): StadiumRow => ({
+      ...row,
+      ...(row.photo_url && createPhotoUrls(row.photo_url, row.photo_page_url)),
+      origin: 'project',
+    }),
   );
   const stadiumIds = new Set(stadiums.map(({ id }) => id));
   const clubs = await readDataTable(
