@@ -16,8 +16,8 @@ function resolveIdentityAsset(fileName: string): string {
 
 /** eas.json sets APP_VARIANT; `expo run:* --configuration Release` sets NODE_ENV. */
 function isReleaseBuild(): boolean {
-  const { APP_VARIANT, NODE_ENV } = process.env;
-  return APP_VARIANT ? APP_VARIANT === 'release' : NODE_ENV === 'production';
+  const variant = process.env.APP_VARIANT;
+  return variant ? variant === 'release' : process.env.NODE_ENV === 'production';
 }
 
 function assertHttpsUrl(variableName: string, value: string | undefined): void {
