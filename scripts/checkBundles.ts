@@ -24,7 +24,8 @@ const platformArguments = PLATFORMS.flatMap((platform) => ['--platform', platfor
 runExpo(
   REPOSITORY_DIRECTORY,
   ['export', ...platformArguments, '--source-maps', '--output-dir', outputDirectory],
-  RELEASE_ENVIRONMENT,
+  // Metro caches in TMPDIR. A shared cache could pass the inlined placeholder URL to a real build.
+  { ...RELEASE_ENVIRONMENT, TMPDIR: createTemporaryDirectory() },
 );
 
 function readOutputJson<Content>(fileName: string): Content {
