@@ -1,0 +1,69 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useFormatter } from '../../context/FormatterContext';
+import type { CalendarDate } from '../../domain/calendarDate';
+import { getStadiumDateTime } from '../../domain/kickoff';
+import type { Match } from '../../domain/model';
+import { AppText } from '../ui/AppText';
+import { Badge } from '../ui/Badge';
+import { isMatchOff, type DisplayStatus } from './matchStatus';
+
+const MAX_COLUMN_FONT_SCALE = 1.4;
+
+interface KickoffTimeProps {
+  match: Match;
+  status: DisplayStatus;
+  isDimmed: boolean;
+}
+
+export function KickoffTime({ match, status, isDimmed }: KickoffTimeProps) {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const isOff = isMatchOff(status);
+  return (
+    <View style={[styles.column, !formatter.uses24HourClock && styles.twelveHourColumn]}>
+      {match.hasKickoffTime && (
+        <AppText
+          variant="bodyStrong"
+          color={isDimmed || isOff ? 'textSecondary' : 'text'}
+          isTabular
+          maxFontSizeMultiplier={MAX_COLUMN_FONT_SCALE}
+          style={isOff && styles.struckOut}
+        >
+          {formatter.formatTime(getStadiumDateTime(match))}
+        </AppText>
+      )}
+      {!match.kickoffConfirmed && <Badge label={t('match.tbc')} tone="warning" />}
+    </View>
+  );
+}
+
+interface KickoffDateProps {
+  date: CalendarDate;
+  captionPattern: 'weekday' | 'month';
+}
+
+export function KickoffDate({ date, captionPattern }: KickoffDateProps) {
+  const { formatDate } = useFormatter();
+  return (
+    <View style={styles.dateColumn}>
+      <AppText variant="bodyStrong" isTabular maxFontSizeMultiplier={MAX_COLUMN_FONT_SCALE}>
+        {formatDate(date, 'day')}
+      </AppText>
+      <AppText
+        variant="caption"
+        color="textSecondary"
+        maxFontSizeMultiplier={MAX_COLUMN_FONT_SCALE}
+      >
+        {formatDate(date, captionPattern)}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { minWidth: 52, alignItems: 'center', gap: 2 },
+  twelveHourColumn: { minWidth: 70 },
+  dateColumn: { minWidth: 44, alignItems: 'center' },
+  struckOut: { textDecorationLine: 'line-through' },
+});

@@ -1,0 +1,93 @@
+import type { PropsWithChildren } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { radii, spacing } from '../../config/theme';
+import { createThemedStyles } from '../../context/ThemeContext';
+import { getFailureKind } from '../../services/api/fixturesApi';
+import { AppText } from './AppText';
+import { Button, ButtonRow } from './Button';
+import { Icon, type IconName } from './Icon';
+
+interface StatusViewProps {
+  icon: IconName;
+  title?: string;
+  message: string;
+  /** For the little room inside a sheet or below other content. */
+  isCompact?: boolean;
+}
+
+/** An empty or error state. Its children are its buttons. */
+export function StatusView({
+  icon,
+  title,
+  message,
+  isCompact,
+  children,
+}: PropsWithChildren<StatusViewProps>) {
+  const styles = useStyles();
+  return (
+    <View style={isCompact ? styles.compactContainer : styles.container}>
+      <View style={[styles.iconCircle, isCompact && styles.compactIconCircle]}>
+        <Icon name={icon} size={isCompact ? 22 : 30} />
+      </View>
+      {title && (
+        <AppText variant="heading" role="heading" isCentered>
+          {title}
+        </AppText>
+      )}
+      <AppText color={title ? 'textSecondary' : 'text'} isCentered style={styles.message}>
+        {message}
+      </AppText>
+      {children && (
+        <View style={styles.actions}>
+          <ButtonRow>{children}</ButtonRow>
+        </View>
+      )}
+    </View>
+  );
+}
+
+interface LoadErrorViewProps {
+  error: unknown;
+  onRetry: () => void;
+  isCompact?: boolean;
+}
+
+export function LoadErrorView({ error, onRetry, isCompact }: LoadErrorViewProps) {
+  const { t } = useTranslation();
+  const cause = getFailureKind(error) === 'rejected' ? 'rejected' : 'unreachable';
+  return (
+    <StatusView
+      icon={cause === 'rejected' ? 'alert-circle-outline' : 'cloud-offline-outline'}
+      title={t(`errors.${cause}Title`)}
+      message={t(`errors.${cause}Message`)}
+      isCompact={isCompact}
+    >
+      <Button label={t('common.retry')} onPress={onRetry} />
+    </StatusView>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xxl,
+  },
+  compactContainer: { alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.sm },
+  iconCircle: {
+    width: 68,
+    height: 68,
+    marginBottom: spacing.sm,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.full,
+    backgroundColor: colors.muted,
+  },
+  compactIconCircle: { width: 44, height: 44, marginBottom: 0 },
+  message: { maxWidth: 320 },
+  actions: { marginTop: spacing.sm, minWidth: 180, maxWidth: '100%' },
+}));

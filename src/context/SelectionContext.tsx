@@ -1,0 +1,92 @@
+import { useMemo, useState, type PropsWithChildren } from 'react';
+import { useStore } from 'zustand';
+import type { FilterState } from '../domain/filter';
+import type { Anchor } from '../domain/model';
+import {
+  createOriginalView,
+  findSnapshotView,
+  type CacheSnapshot,
+  type SnapshotView,
+} from '../domain/snapshot';
+import { useCurrentFilter } from '../hooks/useCurrentFilter';
+import { useFixturesQuery } from '../hooks/useFixturesQuery';
+import { useDeviceState, useServices } from './AppContext';
+import { createRequiredContext } from './createRequiredContext';
+
+interface SelectionState {
+  /** The anchor and filter on display, which are the snapshot's own while it stands in. */
+  anchor: Anchor | null;
+  filter: FilterState;
+  /** Null when there are no matches on the device for this selection. */
+  view: SnapshotView | null;
+  isOffline: boolean;
+  isFetching: boolean;
+  setAnchor: (anchor: Anchor) => void;
+  updateFilter: (change: Partial<FilterState>) => void;
+  restoreSnapshot: (snapshot: CacheSnapshot) => void;
+  refetch: () => void;
+}
+
+const [SelectionContext, useSelection] = createRequiredContext<SelectionState>('SelectionContext');
+
+export { useSelection };
+
+export function SelectionProvider({ children }: PropsWithChildren) {
+  const { stores } = useServices();
+  const timeZone = useDeviceState((device) => device.timeZone);
+  const anchor = useStore(stores.anchors, (anchors) => anchors.active);
+  const storedSnapshot = useStore(stores.snapshot);
+  const filter = useCurrentFilter();
+  const { loadedSnapshot, isOffline, isFetching, refetch } = useFixturesQuery(anchor, filter);
+  const [isEdited, setIsEdited] = useState(false);
+
+  const snapshot = loadedSnapshot ?? storedSnapshot;
+  const selectedView = useMemo(
+    () => snapshot && anchor && findSnapshotView(snapshot, { anchor, filter }, timeZone),
+    [snapshot, anchor, filter, timeZone],
+  );
+
+  // Until the user asks for something else, the last loaded matches are better than none.
+  const needsFallback = !selectedView && !isEdited && (anchor !== null || isOffline);
+  const fallbackView = useMemo(
+    () => (needsFallback && storedSnapshot ? createOriginalView(storedSnapshot) : null),
+    [needsFallback, storedSnapshot],
+  );
+
+  const state = useMemo<SelectionState>(() => {
+    const view = selectedView ?? fallbackView;
+    const displayedFilter = view?.filter ?? filter;
+
+    function setAnchor(nextAnchor: Anchor): void {
+      setIsEdited(true);
+      const followsDevice = nextAnchor.type === 'device';
+      void stores.anchors.update(({ lastPlace }) => ({
+        active: nextAnchor,
+        lastPlace: followsDevice ? lastPlace : nextAnchor,
+        followsDevice,
+      }));
+    }
+
+    return {
+      anchor: view?.anchor ?? anchor,
+      filter: displayedFilter,
+      view,
+      isOffline,
+      isFetching,
+      setAnchor,
+      updateFilter(change) {
+        setIsEdited(true);
+        if (fallbackView) setAnchor(fallbackView.anchor);
+        void stores.filter.update(() => ({ ...displayedFilter, ...change }));
+      },
+      restoreSnapshot(snapshot) {
+        setAnchor(snapshot.anchor);
+        void stores.filter.update(() => snapshot.filter);
+        setIsEdited(false);
+      },
+      refetch: () => void refetch(),
+    };
+  }, [selectedView, fallbackView, anchor, filter, isOffline, isFetching, refetch, stores]);
+
+  return <SelectionContext value={state}>{children}</SelectionContext>;
+}

@@ -1,0 +1,41 @@
+import { useNavigation } from '@react-navigation/native';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useServices } from '../context/AppContext';
+import { listFixtures } from '../domain/fixtures';
+import type { Fixture } from '../domain/model';
+import type { RootNavigation } from '../navigation/routes';
+
+interface MatchLookup {
+  /** The last known details, which remain after the service stops listing the match. */
+  fixture: Fixture | null;
+  isListed: boolean;
+}
+
+const getMatchQueryKey = (matchId: string) => ['match', matchId];
+
+export function useMatch(matchId: string) {
+  const { api } = useServices();
+  return useQuery({
+    queryKey: getMatchQueryKey(matchId),
+    queryFn: async ({ client, queryKey, signal }): Promise<MatchLookup> => {
+      const [fixture] = listFixtures(await api.getMatches([matchId], signal), null);
+      const lastKnownFixture = client.getQueryData<MatchLookup>(queryKey)?.fixture ?? null;
+      return { fixture: fixture ?? lastKnownFixture, isListed: fixture !== undefined };
+    },
+  });
+}
+
+/** Opens Match Detail on the data in hand, so that it is drawn at once and works offline. */
+export function useOpenMatch(): (fixture: Fixture, isListed: boolean) => void {
+  const navigation = useNavigation<RootNavigation>();
+  const queryClient = useQueryClient();
+  return (fixture, isListed) => {
+    const { id, updatedAt } = fixture.match;
+    queryClient.setQueryData<MatchLookup>(getMatchQueryKey(id), (cached) => {
+      const isCacheNewer =
+        cached?.fixture && Date.parse(cached.fixture.match.updatedAt) > Date.parse(updatedAt);
+      return isCacheNewer ? cached : { fixture, isListed };
+    });
+    navigation.push('MatchDetail', { matchId: id });
+  };
+}

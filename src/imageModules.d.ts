@@ -1,0 +1,4 @@
+declare module '*.png' {
+  const image: import('expo-image').ImageSource | number;
+  export default image;
+}

@@ -1,0 +1,181 @@
+import { useMemo, useState, type PropsWithChildren } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, SectionList, StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/ui/AppText';
+import { TextButton } from '../../components/ui/Button';
+import { CardSlice } from '../../components/ui/Card';
+import { OfflineNotice } from '../../components/ui/Notice';
+import { useContentStyle } from '../../components/ui/Screen';
+import { Section } from '../../components/ui/Section';
+import { SegmentedControl } from '../../components/ui/SegmentedControl';
+import { SkeletonRows } from '../../components/ui/SkeletonRows';
+import { LoadErrorView, StatusView } from '../../components/ui/StatusView';
+import { TextField } from '../../components/ui/TextField';
+import { spacing } from '../../config/theme';
+import { useFormatter } from '../../context/FormatterContext';
+import { useSelection } from '../../context/SelectionContext';
+import {
+  groupByCountry,
+  groupByName,
+  isTicked,
+  setTicked,
+  type TickedIds,
+} from '../../domain/competitions';
+import type { FilterState } from '../../domain/filter';
+import type { Competition } from '../../domain/model';
+import { matchesQuery } from '../../domain/textMatch';
+import { hasFailed } from '../../hooks/queryStatus';
+import { useCompetitions } from '../../hooks/useSeason';
+import { useStoredFixtureSet } from '../../hooks/useStoredFixtureSet';
+import { playSelectionHaptic } from '../../services/haptics';
+import { CompetitionRow } from './CompetitionRow';
+
+interface CompetitionPickerProps {
+  tickedIds: TickedIds;
+  groupBy: FilterState['groupBy'];
+  onTickedIdsChange: (tickedIds: TickedIds) => void;
+  onGroupByChange: (groupBy: FilterState['groupBy']) => void;
+}
+
+/** Competitions with upcoming matches, and any that the applied filter names, so it can be undone. */
+function useOfferedCompetitions() {
+  const query = useCompetitions();
+  const storedSet = useStoredFixtureSet();
+  const appliedIds = useSelection().filter.competitionIds;
+  const isOffline = !query.data && hasFailed(query);
+  const knownCompetitions = isOffline ? storedSet.competitions : query.data;
+  const competitions = useMemo(
+    () =>
+      (knownCompetitions ?? []).filter(
+        ({ id, upcomingMatchCount }) => upcomingMatchCount > 0 || appliedIds.includes(id),
+      ),
+    [knownCompetitions, appliedIds],
+  );
+  return { competitions, isOffline, query };
+}
+
+/** The Filters screen's one scrolling list. Its children are the sections above the competitions. */
+export function CompetitionPicker({
+  tickedIds,
+  groupBy,
+  onTickedIdsChange,
+  onGroupByChange,
+  children,
+}: PropsWithChildren<CompetitionPickerProps>) {
+  const { t } = useTranslation();
+  const { getAssociationName } = useFormatter();
+  const { competitions, isOffline, query } = useOfferedCompetitions();
+  const [searchText, setSearchText] = useState('');
+
+  const groups = useMemo(() => {
+    const hits = competitions.filter((competition) =>
+      matchesQuery([competition.name, getAssociationName(competition)], searchText),
+    );
+    return groupBy === 'country' ? groupByCountry(hits, getAssociationName) : groupByName(hits);
+  }, [competitions, searchText, groupBy, getAssociationName]);
+
+  const areAllTicked = (group: Competition[]) => group.every(({ id }) => isTicked(tickedIds, id));
+
+  function toggleGroup(group: Competition[]): void {
+    playSelectionHaptic();
+    onTickedIdsChange(setTicked(tickedIds, group, !areAllTicked(group), competitions));
+  }
+
+  function renderGroupToggle(group: Competition[], groupName: string) {
+    const isComplete = areAllTicked(group);
+    return (
+      <TextButton
+        label={t(isComplete ? 'common.clear' : 'filters.selectAll')}
+        accessibilityLabel={t(isComplete ? 'filters.clearGroup' : 'filters.selectGroup', {
+          group: groupName,
+        })}
+        onPress={() => toggleGroup(group)}
+      />
+    );
+  }
+
+  function renderEmptyState() {
+    if (isOffline && competitions.length === 0) {
+      return <LoadErrorView error={query.error} onRetry={() => void query.refetch()} isCompact />;
+    }
+    if (query.isPending && !isOffline) return <SkeletonRows layout="row" rowCount={4} />;
+    return <StatusView icon="trophy-outline" message={t('filters.noCompetitions')} isCompact />;
+  }
+
+  const listedCompetitions = groups.flatMap((group) => group.data);
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.container}>
+      <SectionList
+        sections={groups}
+        keyExtractor={(competition) => competition.id}
+        contentContainerStyle={useContentStyle({ isAboveBar: true })}
+        stickySectionHeadersEnabled={false}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        windowSize={7}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            {children}
+            <Section
+              title={t('filters.competitions')}
+              action={
+                listedCompetitions.length > 0 &&
+                renderGroupToggle(listedCompetitions, t('filters.allCompetitions'))
+              }
+            >
+              <SegmentedControl
+                accessibilityLabel={t('filters.groupBy')}
+                options={[
+                  { value: 'country', label: t('filters.byCountry') },
+                  { value: 'name', label: t('filters.byName') },
+                ]}
+                value={groupBy}
+                onChange={onGroupByChange}
+              />
+            </Section>
+            <TextField
+              role="searchbox"
+              icon="search"
+              accessibilityLabel={t('filters.searchCompetitions')}
+              placeholder={t('filters.searchCompetitions')}
+              value={searchText}
+              onChangeText={setSearchText}
+            />
+            {isOffline && competitions.length > 0 && (
+              <OfflineNotice message={t('filters.offline')} />
+            )}
+          </View>
+        }
+        ListEmptyComponent={renderEmptyState()}
+        renderSectionHeader={({ section: { title, data } }) =>
+          title === null ? null : (
+            <View style={styles.groupHeader}>
+              <AppText variant="bodyStrong" role="heading" style={styles.groupTitle}>
+                {title}
+              </AppText>
+              {renderGroupToggle(data, title)}
+            </View>
+          )
+        }
+        renderItem={({ item, index, section }) => (
+          <CardSlice index={index} count={section.data.length}>
+            <CompetitionRow
+              competition={item}
+              isTicked={isTicked(tickedIds, item.id)}
+              showsCountry={groupBy === 'name'}
+              onToggle={() => toggleGroup([item])}
+            />
+          </CardSlice>
+        )}
+      />
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+  header: { gap: 10, paddingBottom: spacing.sm },
+  groupHeader: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  groupTitle: { flexShrink: 1 },
+});

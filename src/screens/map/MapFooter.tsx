@@ -1,0 +1,74 @@
+import { useTranslation } from 'react-i18next';
+import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+import { AppText } from '../../components/ui/AppText';
+import { IconButton } from '../../components/ui/IconButton';
+import { radii, spacing, TOUCH_TARGET_SIZE } from '../../config/theme';
+import { createThemedStyles } from '../../context/ThemeContext';
+
+const FOOTER_HEIGHT = TOUCH_TARGET_SIZE + spacing.md;
+
+export function MapAttribution() {
+  return (
+    <AppText
+      variant="footnote"
+      color="textSecondary"
+      allowFontScaling={false}
+      style={useStyles().attribution}
+    >
+      © OpenStreetMap contributors
+    </AppText>
+  );
+}
+
+interface MapFooterProps {
+  sheetTop: SharedValue<number>;
+  /** The sheet covers the footer when it rises above this. */
+  minTop: number;
+  isLocating: boolean;
+  onLocate: () => void;
+}
+
+/** Rides on the sheet's top edge. */
+export function MapFooter({ sheetTop, minTop, isLocating, onLocate }: MapFooterProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const positionStyle = useAnimatedStyle(() => ({
+    transform: [{ translateY: Math.max(sheetTop.get(), minTop) - FOOTER_HEIGHT }],
+  }));
+  return (
+    <Animated.View style={[styles.footer, positionStyle]}>
+      <MapAttribution />
+      <IconButton
+        icon="navigate"
+        variant="card"
+        color="primary"
+        accessibilityLabel={t('firstLaunch.useLocation')}
+        isBusy={isLocating}
+        onPress={onLocate}
+        style={styles.locateButton}
+      />
+    </Animated.View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  footer: {
+    position: 'absolute',
+    top: 0,
+    left: spacing.sm,
+    right: spacing.lg,
+    height: FOOTER_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    justifyContent: 'space-between',
+    pointerEvents: 'box-none',
+  },
+  attribution: {
+    marginBottom: spacing.xs,
+    paddingHorizontal: spacing.xs,
+    borderRadius: radii.badge,
+    fontSize: 10,
+    backgroundColor: `${colors.background}b3`,
+  },
+  locateButton: { marginBottom: spacing.md, boxShadow: `0 2px 10px ${colors.shadow}` },
+}));

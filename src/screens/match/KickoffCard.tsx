@@ -1,0 +1,91 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { isMatchOff, type DisplayStatus } from '../../components/match/matchStatus';
+import { AppText } from '../../components/ui/AppText';
+import { Badge } from '../../components/ui/Badge';
+import { RowGroup } from '../../components/ui/Card';
+import { spacing } from '../../config/theme';
+import { useDeviceState } from '../../context/AppContext';
+import { useFormatter } from '../../context/FormatterContext';
+import { createThemedStyles } from '../../context/ThemeContext';
+import { getKickoffMs, getStadiumDateTime } from '../../domain/kickoff';
+import type { Fixture } from '../../domain/model';
+import { getTimeZoneCity, toDeviceDateTime } from '../../domain/timeZone';
+import { joinDetails } from '../../i18n/formatter';
+
+export function KickoffCard({ fixture, status }: { fixture: Fixture; status: DisplayStatus }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { formatDate, formatTime, uses24HourClock } = useFormatter();
+  const deviceTimeZone = useDeviceState((device) => device.timeZone);
+  const { match, stadium } = fixture;
+  const isOff = isMatchOff(status);
+  const isTbc = status === 'scheduled' && !match.kickoffConfirmed;
+
+  const stadiumClock = { dateTime: getStadiumDateTime(match), city: stadium.city };
+  const clocks =
+    match.hasKickoffTime && stadium.timeZone !== deviceTimeZone
+      ? [
+          { ...stadiumClock, label: t('match.stadiumTime') },
+          {
+            dateTime: toDeviceDateTime(getKickoffMs(match), deviceTimeZone),
+            city: getTimeZoneCity(deviceTimeZone),
+            label: t('match.yourTime'),
+          },
+        ]
+      : [{ ...stadiumClock, label: t(isOff ? 'match.originalKickoff' : 'match.kickoff') }];
+
+  return (
+    <RowGroup>
+      <View style={styles.clocks}>
+        {clocks.map(({ label, dateTime, city }, index) => (
+          <View
+            key={label}
+            testID="kickoff-clock"
+            accessible
+            style={[styles.clock, index > 0 && styles.secondClock]}
+          >
+            <AppText variant="caption" color="textSecondary" isCentered>
+              {label}
+            </AppText>
+            <AppText
+              variant={uses24HourClock || clocks.length === 1 ? 'display' : 'title'}
+              color={isOff ? 'textSecondary' : 'text'}
+              isCentered
+              isTabular
+              maxFontSizeMultiplier={1.3}
+              style={isOff && styles.struckOut}
+            >
+              {match.hasKickoffTime
+                ? formatTime(dateTime)
+                : formatDate(dateTime.date, 'weekdayDayMonth')}
+            </AppText>
+            <AppText variant="footnote" color="textSecondary" isCentered>
+              {joinDetails(
+                match.hasKickoffTime && formatDate(dateTime.date, 'weekdayDayMonth'),
+                city,
+              )}
+            </AppText>
+          </View>
+        ))}
+      </View>
+      {(isTbc || isOff) && (
+        <View style={styles.note}>
+          {isTbc && <Badge label={t('match.tbc')} tone="warning" />}
+          <AppText variant="caption" style={styles.noteText}>
+            {isOff ? t(`match.${status}Note`) : t('match.tbcNote')}
+          </AppText>
+        </View>
+      )}
+    </RowGroup>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  clocks: { flexDirection: 'row', paddingVertical: 14 },
+  clock: { flex: 1, paddingHorizontal: spacing.sm },
+  secondClock: { borderLeftWidth: 1, borderLeftColor: colors.border },
+  struckOut: { textDecorationLine: 'line-through' },
+  note: { flexDirection: 'row', alignItems: 'center', gap: 10, padding: spacing.md },
+  noteText: { flex: 1 },
+}));

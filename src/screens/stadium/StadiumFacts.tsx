@@ -1,0 +1,68 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '../../components/ui/AppText';
+import { Card } from '../../components/ui/Card';
+import { spacing } from '../../config/theme';
+import { useFormatter } from '../../context/FormatterContext';
+import { useSelection } from '../../context/SelectionContext';
+import { createThemedStyles } from '../../context/ThemeContext';
+import { calculateDistanceKm } from '../../domain/distance';
+import type { Stadium } from '../../domain/model';
+
+const UNKNOWN_VALUE = '–';
+
+interface StadiumFactsProps {
+  stadium: Stadium;
+  /** Null while only part of the season is known. */
+  matchCount: number | null;
+}
+
+export function StadiumFacts({ stadium, matchCount }: StadiumFactsProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { formatNumber, formatDistance } = useFormatter();
+  const { anchor } = useSelection();
+  const formatCount = (count: number | null) =>
+    count === null ? UNKNOWN_VALUE : formatNumber(count);
+  const distanceKm = anchor ? calculateDistanceKm(anchor, stadium) : 0;
+
+  const facts = [
+    { label: t('stadium.capacity'), value: formatCount(stadium.capacity) },
+    anchor &&
+      distanceKm > 0 && {
+        label:
+          anchor.type === 'device'
+            ? t('stadium.fromYou')
+            : t('stadium.fromPlace', { place: anchor.label }),
+        value: formatDistance(distanceKm),
+      },
+    { label: t('stadium.matchesLeft'), value: formatCount(matchCount) },
+  ].filter((fact) => !!fact);
+
+  return (
+    <Card style={styles.card}>
+      {facts.map(({ label, value }, index) => (
+        <View key={label} accessible style={[styles.fact, index > 0 && styles.dividedFact]}>
+          <AppText variant="heading" isCentered maxFontSizeMultiplier={1.2}>
+            {value}
+          </AppText>
+          <AppText
+            variant="footnote"
+            color="textSecondary"
+            isCentered
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.3}
+          >
+            {label}
+          </AppText>
+        </View>
+      ))}
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  card: { flexDirection: 'row', paddingVertical: spacing.md },
+  fact: { flex: 1, paddingHorizontal: spacing.xs },
+  dividedFact: { borderLeftWidth: 1, borderLeftColor: colors.border },
+}));
