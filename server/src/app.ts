@@ -10,7 +10,7 @@ import type { DriveTimeEstimator } from './eta/driveTimeEstimator.js';
 import { createEtaRoutes } from './eta/routes.js';
 import { createEventRoutes } from './events/routes.js';
 import { createFixtureRoutes } from './fixtures/routes.js';
-import { createHealthRoutes } from './health/routes.js';
+import { createHealthHandler } from './health/routes.js';
 import { createRequestLogger } from './http/logging.js';
 import { createRequestValidator } from './http/parameters.js';
 import { createProblemHandler, rejectUnknownPath } from './http/problem.js';
@@ -44,12 +44,12 @@ export function createApp(dependencies: AppDependencies): Express {
   app.set('trust proxy', config.trustedProxyCount);
   app.use(createRequestLogger(logger));
   app.use(cors({ methods: ['GET', 'POST'], maxAge: 86_400 }));
+  app.get('/healthz', createHealthHandler(database));
   app.use(createRateLimiter(config.requestsPerMinute));
 
   app.use('/stadium', createStadiumPageRoutes(context, config, logger));
   app.use(context.cache.serveStored);
   app.use('/.well-known', createAppAssociationRoutes(config));
-  app.use(createHealthRoutes(database));
   app.post(
     '/v1/events',
     createRateLimiter(config.eventBatchesPerMinute),

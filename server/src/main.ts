@@ -1,6 +1,6 @@
 import { runCommand } from './cli/runCommand.js';
 import { loadConfig } from './config.js';
-import { checkDatabaseConnection } from './db/connection.js';
+import { checkMigrations } from './db/migrate.js';
 import { createLogger } from './http/logging.js';
 import { startServer } from './server.js';
 
@@ -10,7 +10,7 @@ function waitForShutdownSignal(): Promise<NodeJS.Signals> {
 
 await runCommand(async () => {
   const config = loadConfig();
-  await checkDatabaseConnection(config.databaseUrl);
+  await checkMigrations(config.databaseUrl);
   const logger = createLogger(config.logLevel);
   const server = await startServer(config, { logger });
   logger.info({ port: server.port }, 'Listening');

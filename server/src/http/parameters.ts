@@ -19,11 +19,29 @@ const rejectMalformedQuery: RequestHandler = (request, _response, next) => {
   next();
 };
 
+/** The validator skips the range check of a value that it has coerced to Infinity. */
+const rejectNonFiniteNumbers: RequestHandler = (request, _response, next) => {
+  for (const [name, value] of Object.entries<unknown>(request.query)) {
+    if (typeof value === 'number' && !Number.isFinite(value)) {
+      throw new Problem(400, `${name} must be finite`);
+    }
+  }
+  next();
+};
+
+/** The validator lets HEAD through unchecked. Node still omits the body of the response. */
+const treatHeadAsGet: RequestHandler = (request, _response, next) => {
+  if (request.method === 'HEAD') request.method = 'GET';
+  next();
+};
+
 /** Validates requests against openapi.yaml and coerces their query parameters. */
 export function createRequestValidator(): RequestHandler[] {
   return [
+    treatHeadAsGet,
     rejectMalformedQuery,
     ...createValidator({ apiSpec: OPENAPI_PATH, ajvFormats: { mode: 'full' } }),
+    rejectNonFiniteNumbers,
   ];
 }
 

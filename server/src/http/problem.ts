@@ -6,6 +6,7 @@ import type { Schemas } from '../api.js';
 import { DatabaseUnavailableError } from '../db/statement.js';
 
 const DATABASE_RETRY_SECONDS = 2;
+const UNKNOWN_PATH_DETAIL = 'No endpoint has this path';
 
 /** An error whose message is sent to the client as `detail`. */
 export class Problem extends Error {
@@ -21,7 +22,10 @@ export class Problem extends Error {
 function describeValidationError(error: InstanceType<typeof validatorErrors.BadRequest>): string {
   // After the errors of each `oneOf` branch, the last one names the value as a whole.
   const { path = '', message = error.message } = error.errors.at(-1) ?? {};
+  // The validator reports an undecodable path by its URL, and id is the only path parameter.
+  if (!/^\/(query|params|body)\b/.test(path)) return 'id must be percent-encoded UTF-8';
   const parameterName = path.replace(/^\/(query\/|params\/)?/, '');
+  if (message.startsWith('must have required property')) return `${parameterName} is required`;
   return message.includes(`'${parameterName}'`) ? message : `${parameterName} ${message}`;
 }
 
@@ -46,6 +50,7 @@ function toProblem(error: unknown): Problem {
   if (error instanceof validatorErrors.BadRequest) {
     return new Problem(400, describeValidationError(error));
   }
+  if (error instanceof validatorErrors.NotFound) return new Problem(404, UNKNOWN_PATH_DETAIL);
   if (error instanceof validatorErrors.MethodNotAllowed) {
     return new Problem(405, error.message, { ...error.headers });
   }
@@ -61,7 +66,7 @@ export function reportError(error: unknown, logger: Logger): Problem {
 }
 
 export function rejectUnknownPath(): never {
-  throw new Problem(404, 'No endpoint has this path');
+  throw new Problem(404, UNKNOWN_PATH_DETAIL);
 }
 
 export function createProblemHandler(logger: Logger): ErrorRequestHandler {
