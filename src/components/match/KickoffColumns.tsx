@@ -14,14 +14,22 @@ interface KickoffTimeProps {
   match: Match;
   status: DisplayStatus;
   isDimmed: boolean;
+  /** A leading column has one width in every row, so that the teams line up. */
+  isLeading: boolean;
 }
 
-export function KickoffTime({ match, status, isDimmed }: KickoffTimeProps) {
+export function KickoffTime({ match, status, isDimmed, isLeading }: KickoffTimeProps) {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const isOff = isMatchOff(status);
   return (
-    <View style={[styles.column, !formatter.uses24HourClock && styles.twelveHourColumn]}>
+    <View
+      style={
+        isLeading
+          ? [styles.leadingColumn, !formatter.uses24HourClock && styles.twelveHourColumn]
+          : styles.trailingColumn
+      }
+    >
       {match.hasKickoffTime && (
         <AppText
           variant="bodyStrong"
@@ -62,7 +70,8 @@ export function KickoffDate({ date, captionPattern }: KickoffDateProps) {
 }
 
 const styles = StyleSheet.create({
-  column: { minWidth: 52, alignItems: 'center', gap: 2 },
+  leadingColumn: { minWidth: 52, alignItems: 'center', gap: 2 },
+  trailingColumn: { alignItems: 'flex-end', gap: 2 },
   twelveHourColumn: { minWidth: 70 },
   dateColumn: { minWidth: 44, alignItems: 'center' },
   struckOut: { textDecorationLine: 'line-through' },

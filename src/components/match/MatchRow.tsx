@@ -52,7 +52,9 @@ export const MatchRow = memo(function MatchRow({
   const status = getDisplayStatus(match, isListed);
   const shownBadge = status === 'scheduled' ? badge : getStatusBadge(status, t);
   const dateTime = getStadiumDateTime(match);
-  const kickoffTime = <KickoffTime match={match} status={status} isDimmed={isDimmed} />;
+  const kickoffTime = (
+    <KickoffTime match={match} status={status} isDimmed={isDimmed} isLeading={heading === 'day'} />
+  );
 
   const spokenLabel = [
     formatter.formatTeams(fixture),
@@ -91,19 +93,21 @@ export const MatchRow = memo(function MatchRow({
             <TeamLine club={homeClub} isHome isDimmed={isDimmed} />
             <TeamLine club={awayClub} isHome={false} isDimmed={isDimmed} />
           </View>
-          {hasTripMark && <Icon name="ticket" size={16} color="primary" />}
-          {heading === 'day' ? (
-            <AppText
-              variant="caption"
-              color="textSecondary"
-              numberOfLines={1}
-              style={styles.trailingText}
-            >
-              {trailingText}
-            </AppText>
-          ) : (
-            kickoffTime
-          )}
+          <View style={styles.trailing}>
+            {hasTripMark && <Icon name="ticket" size={16} color="primary" />}
+            {heading === 'day' ? (
+              <AppText
+                variant="caption"
+                color="textSecondary"
+                numberOfLines={1}
+                style={styles.trailingText}
+              >
+                {trailingText}
+              </AppText>
+            ) : (
+              kickoffTime
+            )}
+          </View>
         </View>
         <AppText variant="footnote" color="textSecondary" numberOfLines={2}>
           {joinDetails(competition.name, !hidesStadium && stadium.name)}
@@ -147,12 +151,19 @@ const styles = StyleSheet.create({
   teamsAndTrailing: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'center',
+    alignItems: 'flex-end',
     columnGap: spacing.sm,
   },
   teams: { flexGrow: 1, maxWidth: '100%', gap: 2 },
   teamLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   teamName: { flexShrink: 1 },
-  trailingText: { maxWidth: '100%' },
+  trailing: {
+    minHeight: 21,
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
+  trailingText: { flexShrink: 1 },
   noteLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6, marginTop: 2 },
 });

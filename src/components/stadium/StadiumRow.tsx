@@ -23,7 +23,7 @@ export function StadiumRow({ stadium, distanceText, highlightedText, onOpen }: S
       subtitle={joinDetails(
         city,
         distanceText,
-        capacity !== null && t('common.capacity', { capacity }),
+        capacity !== null && t('common.capacity', { capacity }).replace(/ /g, '\u00a0'),
       )}
       highlightedText={highlightedText}
       onPress={() => {

@@ -48,7 +48,7 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
-    paddingHorizontal: 13,
+    paddingHorizontal: spacing.md,
     borderRadius: radii.full,
     borderWidth: 1,
     borderColor: colors.border,

@@ -33,7 +33,7 @@ export function SegmentedControl<Value extends string>({
               playSelectionHaptic();
               onChange(option.value);
             }}
-            style={styles.target}
+            style={[styles.target, { minWidth: `${Math.floor(100 / options.length)}%` }]}
           >
             <View style={[styles.segment, isSelected && styles.selectedSegment]}>
               <AppText
@@ -58,7 +58,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radii.card,
     backgroundColor: colors.segmentTrack,
   },
-  target: { flexGrow: 1, minWidth: '33%', padding: 3 },
+  target: { flexGrow: 1, padding: 3 },
   segment: {
     flexGrow: 1,
     justifyContent: 'center',

@@ -15,6 +15,10 @@ import { ClearOfflineDataRow } from './ClearOfflineDataRow';
 
 const THEMES = ['system', 'light', 'dark'] as const;
 const UNITS = ['km', 'mi'] as const;
+const SWITCH_THUMB_PROPS = {
+  thumbColor: artworkColors.light,
+  activeThumbColor: artworkColors.light,
+};
 
 export function SettingsScreen() {
   const { t } = useTranslation();
@@ -94,7 +98,7 @@ function AnalyticsRow() {
           value={useSetting('analyticsEnabled')}
           onValueChange={(analyticsEnabled) => updateSettings({ analyticsEnabled })}
           trackColor={{ true: colors.primary, false: colors.textDisabled }}
-          thumbColor={artworkColors.light}
+          {...SWITCH_THUMB_PROPS}
         />
       }
     />
