@@ -4,20 +4,32 @@ import { gzipSync } from 'node:zlib';
 import { parse } from 'csv-parse/sync';
 import { formatGazetteerLine, GAZETTEER_FILE_URL } from '../src/places/gazetteerFile.js';
 import { normalizeName } from '../src/text/normalizeName.js';
+import { transcribeUmlauts } from '../src/text/transcribeUmlauts.js';
 
 const MIN_POPULATION_FOR_ALTERNATE_NAMES = 15_000;
 /** Historical, abandoned and destroyed places. */
 const EXCLUDED_FEATURE_CODES = new Set(['PPLH', 'PPLQ', 'PPLW']);
 
-/** Keeps one spelling per normalised name, preferring the one with accents. */
+/**
+ * Keeps one spelling per normalised name: the plain one ("Roma", not Hungarian "Róma"), unless a
+ * transcription shows that the name has an umlaut ("München", because of "Muenchen").
+ */
 function selectAlternateNames(primaryName: string, alternateNames: string[]): string[] {
+  function rankSpelling(name: string): number {
+    if (/^[ -~]+$/.test(name)) return 1;
+    const transcription = transcribeUmlauts(name);
+    return /^[ -~]+$/.test(transcription) && alternateNames.includes(transcription) ? 2 : 0;
+  }
+
   const spellings = new Map<string, string>();
   for (const name of alternateNames) {
     // GeoNames writes its machine transliterations in lower case.
     if (/^[a-z]/.test(name)) continue;
     const normalizedName = normalizeName(name);
     const previous = spellings.get(normalizedName);
-    if (previous === undefined || /^[ -~]+$/.test(previous)) spellings.set(normalizedName, name);
+    if (previous === undefined || rankSpelling(name) > rankSpelling(previous)) {
+      spellings.set(normalizedName, name);
+    }
   }
   spellings.delete(normalizeName(primaryName));
   spellings.delete('');

@@ -16,7 +16,11 @@ import { createRequestValidator } from './http/parameters.js';
 import { createProblemHandler, rejectUnknownPath } from './http/problem.js';
 import { createRateLimiter } from './http/rateLimit.js';
 import { createResponseCache } from './http/responseCache.js';
-import { createAppAssociationRoutes, createStadiumPageRoutes } from './links/routes.js';
+import {
+  createAppAssociationRoutes,
+  createFontRoutes,
+  createStadiumPageRoutes,
+} from './links/routes.js';
 import { createMetaRoutes } from './meta/routes.js';
 import { createPlaceRoutes } from './places/routes.js';
 import { createSearchRoutes } from './search/routes.js';
@@ -49,6 +53,7 @@ export function createApp(dependencies: AppDependencies): Express {
 
   app.use('/stadium', createStadiumPageRoutes(context, config, logger));
   app.use(context.cache.serveStored);
+  app.use('/fonts', createFontRoutes());
   app.use('/.well-known', createAppAssociationRoutes(config));
   app.post(
     '/v1/events',

@@ -7,6 +7,7 @@ import { Problem, rejectUnknownPath, reportError } from '../http/problem.js';
 import type { RouteContext } from '../http/routeContext.js';
 import { selectStadiumDetail } from '../stadiums/queries.js';
 import { buildAppleAppSiteAssociation, buildAssetLinks } from './appAssociations.js';
+import { FONT_PATHS_BY_FILE_NAME } from './fonts.js';
 import { renderErrorPage, STYLESHEET_SOURCE } from './layout.js';
 import { renderStadiumPage } from './stadiumPage.js';
 
@@ -25,6 +26,7 @@ const setPageSecurityHeaders = helmet({
     directives: {
       defaultSrc: ["'none'"],
       styleSrc: [STYLESHEET_SOURCE],
+      fontSrc: ["'self'"],
       imgSrc: ['https:', 'data:'],
       baseUri: ["'none'"],
       formAction: ["'none'"],
@@ -61,6 +63,17 @@ export function createStadiumPageRoutes(
     .get('/:id', cache.serveStored, renderPage)
     .use(rejectUnknownPath)
     .use(createErrorPageHandler(logger));
+}
+
+/** The web page's fonts. Mount it at /fonts. */
+export function createFontRoutes(): Router {
+  const router = Router();
+  for (const [fileName, path] of FONT_PATHS_BY_FILE_NAME) {
+    router.get(`/${fileName}`, (_request, response) =>
+      response.sendFile(path, { maxAge: '30d', dotfiles: 'allow' }),
+    );
+  }
+  return router;
 }
 
 function createAssociationHandler(document: object | null, variableName: string): RequestHandler {

@@ -50,7 +50,7 @@ function renderHomeClub(club: Club): Html {
   return html`<li class="row">
     ${renderShield(club, 'large')}
     <div>
-      <strong>${club.name}</strong>
+      <strong>${club.shortName}</strong>
       <p class="caption">${club.leagueName}</p>
     </div>
     ${websiteUrl && html`<a href="${websiteUrl}" aria-label="${club.name} website">Website</a>`}
@@ -83,6 +83,7 @@ export function renderStadiumPage(detail: Schemas['StadiumDetail'], publicBaseUr
   const location = `${stadium.city}, ${getCountryName(stadium.countryCode)}`;
   const homeClubs = stadium.clubIds.flatMap((id) => clubs.filter((club) => club.id === id));
   const hasSampleFixtures = competitions.some((competition) => competition.isSample);
+  const hasUnconfirmedMatch = matches.some((match) => !match.kickoffConfirmed);
 
   return renderPage({
     title: stadium.name,
@@ -97,9 +98,12 @@ export function renderStadiumPage(detail: Schemas['StadiumDetail'], publicBaseUr
       }
       ${renderFacts(stadium.capacity, matches.filter(({ status }) => status !== 'cancelled').length)}
       <a class="button primary" href="${APP_URL}${path}">Open in Floodlit</a>
-      ${renderDirections(stadium)} ${homeClubs.length > 0 && renderHomeClubs(homeClubs)}
-      <p class="notice">Fixtures can change — confirm with the club before travelling.</p>
-      ${renderFixtureList(detail)}
+      ${renderDirections(stadium)}
+      <p class="notice">
+        Fixtures can change — confirm with the club before travelling.
+        ${hasUnconfirmedMatch && 'A match marked TBC can also move to a nearby day.'}
+      </p>
+      ${renderFixtureList(detail)} ${homeClubs.length > 0 && renderHomeClubs(homeClubs)}
     </main>`,
   });
 }

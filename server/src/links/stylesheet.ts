@@ -1,5 +1,7 @@
+import { FONT_FACE_RULES } from './fonts.js';
+
 /** The colours are those of the app's theme. */
-export const STYLESHEET = `
+export const STYLESHEET = `${FONT_FACE_RULES}
 :root {
   color-scheme: light dark;
   --background: #f5f4f1; --card: #fff; --muted: #e5e3de; --border: rgba(0,0,0,.1);
@@ -61,7 +63,7 @@ h1 + p { margin-top: 4px; }
   font-size: 1rem;
 }
 .buttons { display: flex; flex-wrap: wrap; gap: 8px; }
-.buttons a { flex: 1 1 5.5rem; }
+.buttons a { flex: auto; white-space: nowrap; }
 
 .shield { flex: none; width: 18px; height: 21px; }
 .shield.large { width: 34px; height: 39px; }

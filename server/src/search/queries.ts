@@ -18,7 +18,7 @@ const MAX_CANDIDATE_COUNT = 24;
 export interface Hit {
   kind: 'club' | 'stadium' | 'competition';
   id: string;
-  /** 2: the query is a whole name. 1: it starts at a word of a name. 0: it needs the context. */
+  /** 2: the query is a whole name. 1: it matches within a name. 0: it needs the context. */
   quality: number;
   hasFixtures: boolean;
 }
@@ -39,13 +39,16 @@ const selectHitsOfKind = (kind: Hit['kind'], matchCondition: string) => `(
   LIMIT ${MAX_HIT_COUNT}
 )`;
 
-/** The best entities of each kind, best first. */
-export const selectHits = defineStatement<[now: Date, tsquery: string, phrase: string], Hit>(`
+/** The best clubs, then stadiums, then competitions. */
+export const selectHits = defineStatement<
+  [now: Date, query: string, nameQuery: string, phrase: string],
+  Hit
+>(`
   WITH names AS (
     SELECT kind, entity_id, weight, is_covered,
       CASE
-        WHEN normalized_name = $3 THEN 2
-        WHEN strpos(' ' || normalized_name, ' ' || $3) > 0 THEN 1
+        WHEN normalized_name = $4 THEN 2
+        WHEN words @@ $3::tsquery THEN 1
         ELSE 0
       END AS quality
     FROM search_names WHERE words @@ $2::tsquery

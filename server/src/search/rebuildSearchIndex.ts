@@ -21,10 +21,11 @@ const SELECT_SEARCHABLE_ENTITIES = `
     league_id IS NOT NULL AS "isCovered"
   FROM clubs LEFT JOIN stadiums ON stadiums.id = home_stadium_id
   UNION ALL
-  SELECT 'stadium', id, name || aliases, concat_ws(' ', city, tenants.names),
+  SELECT 'stadium', id, ARRAY[name, city] || aliases, concat_ws(' ', city, tenants.names),
     least(coalesce(capacity, 0) / 100000.0, 1), coalesce(tenants.has_league, false)
   FROM stadiums LEFT JOIN (
-    SELECT home_stadium_id, string_agg(short_name, ' ') AS names,
+    SELECT home_stadium_id,
+      string_agg(array_to_string(ARRAY[name, short_name] || nicknames, ' '), ' ') AS names,
       bool_or(league_id IS NOT NULL) AS has_league
     FROM clubs GROUP BY home_stadium_id
   ) AS tenants ON home_stadium_id = id
@@ -37,7 +38,7 @@ function* generateNameRows(entities: SearchableEntity[]): Generator<CopyRow> {
   for (const { kind, id, names, context, weight, isCovered } of entities) {
     const namesByNormalizedName = new Map(names.map((name) => [normalizeName(name), name]));
     for (const [normalizedName, name] of namesByNormalizedName) {
-      const words = formatIndexedWords(`${name} ${context}`);
+      const words = formatIndexedWords(name, context);
       yield [kind, id, normalizedName, words, weight, isCovered];
     }
   }

@@ -16,14 +16,16 @@ const MAX_PAIRING_WORD_COUNT = 8;
 
 async function findHits(database: Queryable, now: Date, words: string[]): Promise<Hit[]> {
   if (words.length === 0) return [];
-  return selectHits(database, now, formatPrefixQuery(words), words.join(' '));
+  const query = formatPrefixQuery(words, 'name and context');
+  return selectHits(database, now, query, formatPrefixQuery(words, 'name'), words.join(' '));
 }
 
-/** The hits that the query most probably means, among those that have fixtures. */
+/** The hits with fixtures that the query most probably means. Clubs win a tie. */
 function filterBestHits(hits: Hit[]): Hit[] {
   const activeHits = hits.filter((hit) => hit.hasFixtures);
   const bestQuality = Math.max(...activeHits.map((hit) => hit.quality));
-  return activeHits.filter((hit) => hit.quality === bestQuality);
+  const bestHits = activeHits.filter((hit) => hit.quality === bestQuality);
+  return bestHits.filter((hit) => hit.kind === bestHits[0]?.kind);
 }
 
 function groupIdsByKind(hits: Hit[]): EntityIds {
@@ -31,8 +33,12 @@ function groupIdsByKind(hits: Hit[]): EntityIds {
   return [getIds('club'), getIds('stadium'), getIds('competition')];
 }
 
+function isClubNameHit(hit: Hit): boolean {
+  return hit.kind === 'club' && hit.quality > 0;
+}
+
 async function findClubIds(database: Queryable, now: Date, words: string[]): Promise<string[]> {
-  const clubHits = (await findHits(database, now, words)).filter((hit) => hit.kind === 'club');
+  const clubHits = (await findHits(database, now, words)).filter(isClubNameHit);
   return filterBestHits(clubHits).map(({ id }) => id);
 }
 
@@ -61,7 +67,7 @@ export async function searchEntities(database: Queryable, now: Date, query: stri
     hits = await findHits(database, now, words.slice(0, -1));
   }
 
-  const mayNameTwoClubs = hasVersusWord || !hits.some((hit) => hit.kind === 'club');
+  const mayNameTwoClubs = hasVersusWord || !hits.some(isClubNameHit);
   const pairings = mayNameTwoClubs ? await findPairings(database, now, words) : [];
   const [clubIds, stadiumIds, competitionIds] = groupIdsByKind(hits);
   const pairedClubIds = pairings.flatMap((pairing) => [pairing.homeClubId, pairing.awayClubId]);

@@ -1,4 +1,5 @@
 import { splitWords } from '../text/splitWords.js';
+import { transcribeUmlauts } from '../text/transcribeUmlauts.js';
 
 /** Stored names get both spellings, so that either finds them. */
 const WORD_SYNONYMS = new Map([
@@ -11,19 +12,24 @@ const WORD_SYNONYMS = new Map([
   ['koln', 'cologne'],
 ]);
 
-const UMLAUT_SPELLINGS: Record<string, string> = { ä: 'ae', ö: 'oe', ü: 'ue' };
+/** The tsvector weight that marks the words of a name, as opposed to those of its context. */
+const NAME_WEIGHT = 'A';
 
-/** Returns every word by which `text` can be found, in tsvector syntax. */
-export function formatIndexedWords(text: string): string {
-  const transcription = text
-    .toLowerCase()
-    .replace(/[äöü]/g, (letter) => UMLAUT_SPELLINGS[letter] ?? letter);
-  const words = [...splitWords(text), ...splitWords(transcription)];
-  const synonyms = words.flatMap((word) => WORD_SYNONYMS.get(word) ?? []);
-  return [...new Set([...words, ...synonyms])].join(' ');
+function listSpellings(text: string): string[] {
+  const words = [...splitWords(text), ...splitWords(transcribeUmlauts(text))];
+  return [...words, ...words.flatMap((word) => WORD_SYNONYMS.get(word) ?? [])];
 }
 
-/** Returns a tsquery for rows that have every word as a prefix. Normalised words need no quoting. */
-export function formatPrefixQuery(words: string[]): string {
-  return words.map((word) => `${word}:*`).join(' & ');
+// Normalised words have only letters, marks and digits, so they need no quoting below.
+
+/** Returns a tsvector of every word by which a name can be found. */
+export function formatIndexedWords(name: string, context: string): string {
+  const nameWords = listSpellings(name).map((word) => `${word}:1${NAME_WEIGHT}`);
+  const contextWords = listSpellings(context).map((word) => `${word}:2`);
+  return [...new Set([...nameWords, ...contextWords])].join(' ');
+}
+
+/** Returns a tsquery for rows in which each of `words` starts a word within `scope`. */
+export function formatPrefixQuery(words: string[], scope: 'name' | 'name and context'): string {
+  return words.map((word) => `${word}:*${scope === 'name' ? NAME_WEIGHT : ''}`).join(' & ');
 }

@@ -114,6 +114,15 @@ describe('GET /stadium/{id}', () => {
     );
   });
 
+  it('serves the fonts that it refers to', async () => {
+    const fontUrls = (await getPage()).text.match(/\/fonts\/[^)]+/g) ?? [];
+
+    expect(fontUrls).not.toEqual([]);
+    for (const fontUrl of fontUrls) {
+      await api.createRequest().get(fontUrl).expect(200).expect('Content-Type', 'font/woff2');
+    }
+  });
+
   it('accepts the tracking parameters that messaging apps append', async () => {
     await seedDatabase(pool);
 

@@ -34,6 +34,10 @@ describe('GET /v1/places', () => {
     });
   });
 
+  it.each(['Roma', 'München'])('spells matchedName as "%s"', async (matchedName) => {
+    expect((await searchPlaces(matchedName))[0]).toMatchObject({ matchedName });
+  });
+
   it('gives no matchedName when the label matches', async () => {
     expect((await searchPlaces('New York'))[0]).toMatchObject({ matchedName: null });
   });

@@ -94,6 +94,14 @@ describe('GET /v1/search', () => {
     });
   });
 
+  it('lists the matches played in a city for its name', async () => {
+    expect(getIds((await search('london')).matches)).toEqual([
+      'arsenal-man-united',
+      'arsenal-chelsea',
+      'chelsea-arsenal',
+    ]);
+  });
+
   it('ranks a club with fixtures above an exact name without any', async () => {
     expect(getIds((await search('arsenal')).clubs)).toEqual(['arsenal', 'arsenal-tula']);
   });
