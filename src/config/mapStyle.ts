@@ -2,6 +2,7 @@ import type {
   ExpressionSpecification,
   LayerSpecification,
   StyleSpecification,
+  SymbolLayerSpecification,
 } from '@maplibre/maplibre-gl-style-spec';
 
 import { type MapColors, mapColors } from './mapColors';
@@ -30,6 +31,22 @@ export interface BasemapUrls {
 }
 
 const SOURCE_ID = 'basemap';
+
+// A place's rank is 0 for a metropolis, 1 for a city, 2 for a town and 3 for a village.
+const METROPOLIS_RANK = 0;
+const TOWN_RANK = 2;
+
+const CITY_LABEL_ANCHORS = [
+  'center',
+  'top',
+  'bottom',
+  'left',
+  'right',
+  'top-left',
+  'top-right',
+  'bottom-left',
+  'bottom-right',
+];
 
 function interpolateByZoom(...stops: [zoom: number, value: number][]): ExpressionSpecification {
   return ['interpolate', ['linear'], ['zoom'], ...stops.flat()];
@@ -114,17 +131,35 @@ function createLineLayers(colors: MapColors): LayerSpecification[] {
 }
 
 function createLabelLayers(colors: MapColors): LayerSpecification[] {
-  const halo = { 'text-halo-color': colors.land, 'text-halo-width': 1.2 };
+  const halo = { 'text-halo-color': colors.land, 'text-halo-width': 1 };
+  const places = { type: 'symbol', source: SOURCE_ID, 'source-layer': 'places' } as const;
+  const isShownAtZoom: ExpressionSpecification = ['<=', ['get', 'minZoom'], ['zoom']];
+  const placeLayout: SymbolLayerSpecification['layout'] = {
+    'text-field': ['get', 'name'],
+    'text-font': [mapFonts.medium],
+    'text-max-width': 7,
+    'symbol-sort-key': ['get', 'rank'],
+  };
   return [
     {
-      id: 'places',
-      type: 'symbol',
-      source: SOURCE_ID,
-      'source-layer': 'places',
-      filter: ['<=', ['get', 'minZoom'], ['zoom']],
+      ...places,
+      id: 'towns',
+      filter: ['all', isShownAtZoom, ['>=', ['get', 'rank'], TOWN_RANK]],
       layout: {
-        'text-field': ['get', 'name'],
-        'text-font': [mapFonts.medium],
+        ...placeLayout,
+        'text-size': interpolateByZoom([7, 11], [12, 13]),
+        'text-padding': 3,
+        'text-variable-anchor': ['center', 'top', 'bottom'],
+        'text-radial-offset': 1.2,
+      },
+      paint: { ...halo, 'text-color': colors.minorLabel },
+    },
+    {
+      ...places,
+      id: 'cities',
+      filter: ['all', isShownAtZoom, ['<', ['get', 'rank'], TOWN_RANK]],
+      layout: {
+        ...placeLayout,
         'text-size': [
           'interpolate',
           ['linear'],
@@ -132,21 +167,22 @@ function createLabelLayers(colors: MapColors): LayerSpecification[] {
           3,
           11,
           6,
-          ['match', ['get', 'rank'], 0, 14, 1, 12, 11],
+          ['match', ['get', 'rank'], METROPOLIS_RANK, 14, 12],
           11,
-          ['match', ['get', 'rank'], 0, 17, 1, 15, 2, 13, 11.5],
+          ['match', ['get', 'rank'], METROPOLIS_RANK, 17, 15],
         ],
-        'text-max-width': 7,
-        'text-padding': 6,
-        // A label moves aside when a pin covers its position.
-        'text-variable-anchor': ['center', 'top', 'bottom', 'left', 'right'],
-        'text-radial-offset': 1.7,
-        'symbol-sort-key': ['get', 'rank'],
+        // A city's label moves aside for a pin, except at zooms where that would misplace the city.
+        'text-variable-anchor': [
+          'step',
+          ['zoom'],
+          ['literal', ['center']],
+          4,
+          ['literal', CITY_LABEL_ANCHORS],
+        ],
+        'text-radial-offset': 1.4,
+        'text-padding': 0,
       },
-      paint: {
-        ...halo,
-        'text-color': ['step', ['get', 'rank'], colors.majorLabel, 2, colors.minorLabel],
-      },
+      paint: { ...halo, 'text-color': colors.majorLabel },
     },
     {
       id: 'countries',

@@ -27,7 +27,7 @@ describe.each<ColorScheme>(['light', 'dark'])('the %s map style', (scheme) => {
   });
 
   it('draws the circle below the place labels, and the pins above them', () => {
-    const expectedOrder = [overlays[0]?.beforeId, 'places', overlays[2]?.beforeId];
+    const expectedOrder = [overlays[0]?.beforeId, 'cities', overlays[2]?.beforeId];
 
     const layerIds = style.layers.map(({ id }) => id);
 

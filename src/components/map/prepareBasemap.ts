@@ -29,6 +29,7 @@ export async function prepareBasemap(): Promise<BasemapUrls> {
     resolveLocalUri(archiveModule),
     copyGlyphs(),
   ]);
-  // Paths.join would percent-encode the template's braces. A directory's URI ends with a slash.
-  return { archive, glyphs: `${glyphDirectory.uri}${GLYPH_FILE_TEMPLATE}` };
+  // Paths.join would percent-encode the template's braces.
+  const directoryUri = glyphDirectory.uri.replace(/\/$/, '');
+  return { archive, glyphs: `${directoryUri}/${GLYPH_FILE_TEMPLATE}` };
 }

@@ -18,7 +18,7 @@ export interface Overlay {
   id: string;
   /** The basemap layer before which the layers are inserted. */
   beforeId: string;
-  source: { data: FeatureCollection } & Partial<typeof CLUSTER_OPTIONS>;
+  source: { data: FeatureCollection; tolerance?: number } & Partial<typeof CLUSTER_OPTIONS>;
   layers: LayerSpecification[];
 }
 
@@ -29,7 +29,8 @@ export function createOverlays({ theme, area, pins }: OverlayProps) {
     area: {
       id: overlaySourceIds.area,
       beforeId: overlaySlots.area,
-      source: { data: createAreaData(area) },
+      // The default simplification gives the circle visible corners.
+      source: { data: createAreaData(area), tolerance: 0.01 },
       layers: createAreaLayers(theme),
     },
     anchor: {
