@@ -23,6 +23,13 @@ type DatePattern =
   | 'dayMonthYear'
   | 'monthYear';
 
+/** These start a line, and Romance languages write weekdays and months in lower case. */
+const HEADING_PATTERNS: DatePattern[] = ['fullDate', 'monthYear'];
+
+function capitalize(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
 interface FormatterOptions {
   languageTags: string[];
   uses24HourClock: boolean;
@@ -33,7 +40,7 @@ export type Formatter = ReturnType<typeof createFormatter>;
 
 export function createFormatter({ languageTags, uses24HourClock, unit }: FormatterOptions) {
   const language = selectLanguage(languageTags);
-  const { dateLocale } = LANGUAGES[language.code];
+  const { dateLocale, dayPeriods } = LANGUAGES[language.code];
   const countryNames: Record<string, string> = LANGUAGES[language.code].countryNames;
   const t = i18n.getFixedT(language.tag);
   const numberFormat = new Intl.NumberFormat(language.tag, { maximumFractionDigits: 0 });
@@ -41,7 +48,8 @@ export function createFormatter({ languageTags, uses24HourClock, unit }: Formatt
   const formatNumber = (value: number) => numberFormat.format(value);
 
   function formatDate(date: CalendarDate, pattern: DatePattern): string {
-    return format(parseISO(date), t(`format.${pattern}`), { locale: dateLocale });
+    const text = format(parseISO(date), t(`format.${pattern}`), { locale: dateLocale });
+    return HEADING_PATTERNS.includes(pattern) ? capitalize(text) : text;
   }
 
   function formatDateRange({ startDate, endDate }: DateRange, { hasWeekdays = false } = {}) {
@@ -60,7 +68,7 @@ export function createFormatter({ languageTags, uses24HourClock, unit }: Formatt
     const minutesText = String(minutes).padStart(2, '0');
     return uses24HourClock
       ? `${String(hours).padStart(2, '0')}:${minutesText}`
-      : `${hours % 12 || 12}:${minutesText}\u00a0${hours < 12 ? 'am' : 'pm'}`;
+      : `${hours % 12 || 12}:${minutesText}\u00a0${hours < 12 ? dayPeriods.am : dayPeriods.pm}`;
   }
 
   /** In stadium time: "Sat 16 Jan 15:00", "Sat 16 Jan 15:00 TBC" or "Sat 16 Jan TBC". */
