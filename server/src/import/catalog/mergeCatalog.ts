@@ -1,10 +1,9 @@
 import { isDeepStrictEqual } from 'node:util';
 import { calculateDistanceKm } from '../../geo/distance.js';
-import { normalizeName } from '../../text/normalizeName.js';
 import type { ClubAlias } from '../config/clubAliases.js';
 import type { Catalog, ClubRow, StadiumRow } from '../config/projectCatalog.js';
 import { groupBy } from '../groupBy.js';
-import { getClubNames } from '../resolve/clubResolver.js';
+import { getClubNames, normalizeClubName } from '../resolve/clubResolver.js';
 import {
   createExternalClub,
   createExternalStadium,
@@ -60,7 +59,7 @@ function createKnownClubFinder({ clubs, stadiums }: Catalog) {
 
   return (record: LocatedRecord): ClubRow | undefined =>
     clubsByWikidataId.get(record.club_wikidata_id ?? '')?.[0] ??
-    clubsByName.get(normalizeName(record.club_name))?.find((club) => {
+    clubsByName.get(normalizeClubName(record.club_name))?.find((club) => {
       const stadium = stadiumsById.get(club.home_stadium_id ?? '');
       const isComparable =
         club.origin === 'project' && !(club.wikidata_id && record.club_wikidata_id);
@@ -77,7 +76,7 @@ export function mergeCatalog(input: MergeInput): MergeResult {
   const findKnownClub = createKnownClubFinder(catalog);
   const clubsById = new Map(catalog.clubs.map((club) => [club.id, club]));
   // The alias table knows the clubs that play in a neighbouring country's leagues.
-  const aliasesByWikidataId = groupBy(aliases, (alias) => alias.wikidataId);
+  const aliasesByWikidataId = groupBy(aliases, (alias) => alias.club);
   const unsettledClubs: string[] = [];
 
   // Records with a stadium id come first, so that a new stadium takes its id and name from one.

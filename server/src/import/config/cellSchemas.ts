@@ -27,6 +27,7 @@ export function createIntegerCell(minimum: number, maximum: number) {
   const message = `must be an integer from ${minimum} to ${maximum}`;
   return v.pipe(
     v.string(),
+    v.normalize('NFKC'),
     v.regex(/^(?:\d+|\d{1,3}(?:[,. '’]\d{3})+)(?:[.,]00?)?$/, message),
     v.transform((text) => Number(text.replace(/[.,]00?$/, '').replace(/\D/g, ''))),
     v.minValue(minimum, message),
@@ -39,6 +40,7 @@ function createDegreesCell(limit: number) {
   const message = `must be decimal degrees from -${limit} to ${limit}`;
   return v.pipe(
     v.string(),
+    v.normalize('NFKC'),
     v.regex(/^[-+−]?\d*[.,]?\d+(?:e[-+]?\d+)?$/i, message),
     v.transform((text) => Number(text.replace(',', '.').replace('−', '-'))),
     v.minValue(-limit, message),
@@ -62,6 +64,7 @@ export const wikidataIdCell = v.pipe(
 );
 export const countryCodeCell = v.pipe(
   v.string(),
+  v.normalize('NFKC'),
   v.toUpperCase(),
   createPatternCell(/^[A-Z]{2}$/, 'an ISO 3166-1 alpha-2 code'),
 );

@@ -1,11 +1,12 @@
 import { associationCodeCell } from './associations.js';
-import { listCell, wikidataIdCell } from './cellSchemas.js';
+import { createPatternCell, listCell } from './cellSchemas.js';
 import { readDataTable } from './dataTable.js';
 
 /** States which club a source means by `names` within one association. */
 export interface ClubAlias {
   associationCode: string;
-  wikidataId: string;
+  /** A Wikidata id, or an id of clubs.csv. */
+  club: string;
   names: string[];
 }
 
@@ -14,16 +15,17 @@ export function readClubAliases(dataDirectory: string): Promise<ClubAlias[]> {
     dataDirectory,
     {
       fileName: 'club-aliases.csv',
+      isOptional: true,
       entries: {
         association_code: associationCodeCell,
-        wikidata_id: wikidataIdCell,
+        club: createPatternCell(/^(?:Q\d+|[a-z0-9-]+)$/, 'a Wikidata id or an id of clubs.csv'),
         names: listCell,
       },
-      requiredColumns: ['association_code', 'wikidata_id', 'names'],
+      requiredColumns: ['association_code', 'club', 'names'],
     },
     (row) => ({
       associationCode: row.association_code,
-      wikidataId: row.wikidata_id,
+      club: row.club,
       names: row.names,
     }),
   );

@@ -37,6 +37,7 @@ async function readCsvLayouts(dataDirectory: string): Promise<Map<string, CsvLay
     dataDirectory,
     {
       fileName: 'csv-layouts.csv',
+      isOptional: true,
       entries: {
         id: idCell,
         date: listCell,

@@ -10,6 +10,8 @@ export const DEFAULT_DATA_DIRECTORY = fileURLToPath(new URL('../../../data', imp
 
 export interface DataTable<Entries extends v.ObjectEntries> {
   fileName: string;
+  /** An absent file is an empty table. */
+  isOptional?: boolean;
   /** One schema per column. Each receives a string, which is empty for an absent column. */
   entries: Entries;
   requiredColumns: (keyof Entries & string)[];
@@ -29,17 +31,14 @@ function parseRow<Entries extends v.ObjectEntries>(entries: Entries, values: unk
   throw new InputError(describeIssue(result.issues[0]));
 }
 
-/**
- * Reads and validates one file of the data directory. A file of another directory than the default,
- * such as a test's, may be absent: the table is then empty.
- */
+/** Reads and validates one file of the data directory. */
 export async function readDataTable<Entries extends v.ObjectEntries, Row>(
   dataDirectory: string,
-  { fileName, entries, requiredColumns }: DataTable<Entries>,
+  { fileName, entries, requiredColumns, isOptional }: DataTable<Entries>,
   convertRow: (row: DataRow<Entries>, lineNumber: number) => Row,
 ): Promise<Row[]> {
   const path = join(dataDirectory, fileName);
-  if (dataDirectory !== DEFAULT_DATA_DIRECTORY && !existsSync(path)) return [];
+  if (isOptional && !existsSync(path)) return [];
   const { text } = await readSourceFile(path);
   const columns = Object.fromEntries(Object.keys(entries).map((name) => [name, [name]]));
   const ids = new Set<string>();

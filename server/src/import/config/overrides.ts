@@ -38,6 +38,7 @@ export function readOverrides(
     dataDirectory,
     {
       fileName: OVERRIDES_FILE_NAME,
+      isOptional: true,
       entries: {
         competition_id: idCell,
         season: createPatternCell(/^\d{4}(?:[-/]\d{2,4})?$/, 'a season such as 2026-27 or 2027'),

@@ -13,7 +13,7 @@ const STATUS_PATTERNS: [MatchStatus, RegExp][] = [
 ];
 
 const UNDECIDED_PATTERN =
-  /^(?:tb[acd]|t b [acd]|to be (?:announced|confirmed|decided|determined)|unknown|undecided|provisional|tentative|n [an])\b|^未定|^$/;
+  /^(?:tb[acd]|to be (?:announced|confirmed|decided|determined))\b|^(?:t b [acd]|unknown|undecided|provisional|tentative|n [an]|)$|^未定/;
 
 /** Returns the status that `text` starts with, or null for any other text. */
 export function matchStatus(text: string): MatchStatus | null {

@@ -23,8 +23,13 @@ export function isUnlistedClubId(id: string): boolean {
   return id.startsWith(UNLISTED_ID_PREFIX);
 }
 
+/** Also ignores the full stops of initials, so that `Woking F.C.` equals `Woking FC`. */
+export function normalizeClubName(name: string): string {
+  return normalizeName(name.replace(/(?<=(?:^|\P{L})\p{L})\.(?=\p{L}(?:\.|\s|$))/gu, ''));
+}
+
 export function getClubNames(club: ClubRow): string[] {
-  return [club.name, club.short_name, ...club.aliases].map(normalizeName);
+  return [club.name, club.short_name, ...club.aliases].map(normalizeClubName);
 }
 
 function createUnlistedClub(competition: Competition, name: string, scope: string): ClubRow {
@@ -65,7 +70,7 @@ function splitCountrySuffix(competition: Competition, teamName: string) {
  */
 export function createClubResolver(clubs: ClubRow[], aliases: ClubAlias[]): ClubResolver {
   const clubsByScope = groupBy(clubs, (club) => [club.association_code, ANY_ASSOCIATION]);
-  const clubsByWikidataId = groupBy(clubs, (club) => club.wikidata_id ?? []);
+  const clubsByReference = groupBy(clubs, (club) => [club.id, club.wikidata_id ?? club.id]);
   const aliasesByScope = groupBy(aliases, (alias) => alias.associationCode);
   const indexesByScope = new Map<string, Map<string, ClubRow[]>>();
 
@@ -79,9 +84,9 @@ export function createClubResolver(clubs: ClubRow[], aliases: ClubAlias[]): Club
       if (projectClubs.length > 0) index.set(name, projectClubs);
     }
     for (const alias of aliasesByScope.get(scope) ?? []) {
-      const aliasedClubs = (clubsByWikidataId.get(alias.wikidataId) ?? []).filter(hasGender);
+      const aliasedClubs = (clubsByReference.get(alias.club) ?? []).filter(hasGender);
       if (aliasedClubs.length === 0) continue;
-      for (const name of alias.names) index.set(normalizeName(name), aliasedClubs);
+      for (const name of alias.names) index.set(normalizeClubName(name), aliasedClubs);
     }
     return index;
   }
@@ -92,7 +97,7 @@ export function createClubResolver(clubs: ClubRow[], aliases: ClubAlias[]): Club
     const index = indexesByScope.get(indexKey) ?? buildIndex(scope, competition.gender);
     indexesByScope.set(indexKey, index);
 
-    const namesakes = index.get(normalizeName(name)) ?? [];
+    const namesakes = index.get(normalizeClubName(name)) ?? [];
     if (namesakes[0] && namesakes.length === 1) return { club: namesakes[0], unresolvedName: null };
     const isAmbiguous = namesakes.length > 1;
     return {
