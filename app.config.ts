@@ -120,7 +120,8 @@ function createPlugins(isRelease: boolean): ExpoConfig['plugins'] {
   return [
     '@maplibre/maplibre-react-native',
     ['expo-dev-client', { addGeneratedScheme: !isRelease }],
-    ['expo-localization', { supportedLocales: Object.keys(permissionTexts) }],
+    // Without supportsRTL: false, Android mirrors the English layout on an Arabic or Hebrew device.
+    ['expo-localization', { supportedLocales: Object.keys(permissionTexts), supportsRTL: false }],
     [
       'expo-location',
       {
@@ -154,6 +155,8 @@ function createPlugins(isRelease: boolean): ExpoConfig['plugins'] {
       path.join(__dirname, 'plugins/withAndroidQuerySchemes.js'),
       { schemes: ['google.streetview', 'waze'] },
     ],
+    // Replacing the offline snapshot stores the old and the new one at once, each of several MB.
+    [path.join(__dirname, 'plugins/withAsyncStorageSize.js'), { maxSizeMb: 50 }],
   ];
 }
 

@@ -25,6 +25,10 @@ function getIosPath(projectDirectory: string, fileName: string): string {
   return path.join(projectDirectory, 'ios/Floodlit', fileName);
 }
 
+function readAndroidFile(relativePath: string): string {
+  return readFileSync(path.join(releaseDirectory, 'android', relativePath), 'utf8');
+}
+
 function listProbedSchemes(platform: keyof typeof PROBE_URLS): string[] {
   return PROBE_URLS[platform].map(({ url }) => url.slice(0, url.indexOf(':')));
 }
@@ -124,6 +128,17 @@ describe('Android release project', async () => {
 
   it('registers the floodlit scheme', () => {
     assert.ok(AndroidConfig.Scheme.hasScheme('floodlit', appManifest));
+  });
+
+  it("raises AsyncStorage's size limit", () => {
+    assert.match(readAndroidFile('gradle.properties'), /^AsyncStorage_db_size_in_MB=50$/m);
+  });
+
+  it('keeps the layout left-to-right', () => {
+    assert.match(
+      readAndroidFile('app/src/main/res/values/strings.xml'),
+      /"ExpoLocalization_supportsRTL"[^>]*>false</,
+    );
   });
 
   it('verifies stadium links', () => {
