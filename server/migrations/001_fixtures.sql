@@ -9,16 +9,34 @@ RETURNS float8 LANGUAGE sql IMMUTABLE PARALLEL SAFE AS $$
   )))
 $$;
 
--- The planner inlines this function, so that the latitude band can use an index.
+-- Half the width in degrees of a box around a circle. It is 360, which admits every longitude, if
+-- the circle reaches a pole or the antimeridian.
+CREATE FUNCTION calculate_lon_margin(center_lat float8, center_lon float8, radius_km float8)
+RETURNS float8 LANGUAGE plpgsql IMMUTABLE PARALLEL SAFE AS $$
+DECLARE
+  lat_margin float8 := radius_km / 111;
+  lon_margin float8;
+BEGIN
+  IF abs(center_lat) + lat_margin >= 90 THEN RETURN 360; END IF;
+  lon_margin := asind(least(1, sind(lat_margin) / cosd(center_lat)));
+  RETURN CASE WHEN abs(center_lon) + lon_margin >= 180 THEN 360 ELSE lon_margin END;
+END;
+$$;
+
+-- The planner inlines this function, so that the box can use an index on (lat, lon). A degree of
+-- latitude is 111.19 km, so 111 leaves a margin.
 CREATE FUNCTION is_within_radius(
   lat float8, lon float8, center_lat float8, center_lon float8, radius_km float8
 ) RETURNS boolean LANGUAGE sql IMMUTABLE PARALLEL SAFE AS $$
   SELECT lat BETWEEN center_lat - radius_km / 111 AND center_lat + radius_km / 111
+    AND lon >= center_lon - calculate_lon_margin(center_lat, center_lon, radius_km)
+    AND lon <= center_lon + calculate_lon_margin(center_lat, center_lon, radius_km)
     AND calculate_distance_km(lat, lon, center_lat, center_lon) <= radius_km
 $$;
 
+-- Ids use the "C" collation, which compares bytes and so makes joins and sorts faster.
 CREATE TABLE competitions (
-  id text PRIMARY KEY,
+  id text COLLATE "C" PRIMARY KEY,
   name text NOT NULL,
   -- Null for a continental cup, whose country_name is the continent.
   country_code text,
@@ -36,7 +54,7 @@ CREATE TABLE competitions (
 );
 
 CREATE TABLE stadiums (
-  id text PRIMARY KEY,
+  id text COLLATE "C" PRIMARY KEY,
   name text NOT NULL,
   aliases text[] NOT NULL DEFAULT '{}',
   city text NOT NULL,
@@ -54,7 +72,7 @@ CREATE TABLE stadiums (
 CREATE INDEX stadiums_position_index ON stadiums (lat, lon);
 
 CREATE TABLE clubs (
-  id text PRIMARY KEY,
+  id text COLLATE "C" PRIMARY KEY,
   name text NOT NULL,
   short_name text NOT NULL,
   abbreviation text NOT NULL,
@@ -65,19 +83,19 @@ CREATE TABLE clubs (
   association_code text NOT NULL,
   primary_color text,
   website_url text,
-  home_stadium_id text REFERENCES stadiums,
+  home_stadium_id text COLLATE "C" REFERENCES stadiums,
   -- The league in which the club most recently had fixtures.
-  league_id text REFERENCES competitions
+  league_id text COLLATE "C" REFERENCES competitions
 );
 
 CREATE INDEX clubs_home_stadium_id_index ON clubs (home_stadium_id);
 
 CREATE TABLE matches (
-  id text PRIMARY KEY,
-  competition_id text NOT NULL REFERENCES competitions,
-  home_club_id text NOT NULL REFERENCES clubs,
-  away_club_id text NOT NULL REFERENCES clubs,
-  stadium_id text NOT NULL REFERENCES stadiums,
+  id text COLLATE "C" PRIMARY KEY,
+  competition_id text COLLATE "C" NOT NULL REFERENCES competitions,
+  home_club_id text COLLATE "C" NOT NULL REFERENCES clubs,
+  away_club_id text COLLATE "C" NOT NULL REFERENCES clubs,
+  stadium_id text COLLATE "C" NOT NULL REFERENCES stadiums,
   kickoff_utc timestamptz NOT NULL,
   kickoff_confirmed boolean NOT NULL,
   has_kickoff_time boolean NOT NULL,
@@ -129,4 +147,5 @@ CREATE TRIGGER increment_data_version AFTER INSERT OR UPDATE OR DELETE OR TRUNCA
 -- Down Migration
 
 DROP TABLE matches, clubs, stadiums, competitions, data_version;
-DROP FUNCTION increment_data_version, is_within_radius, calculate_distance_km;
+DROP FUNCTION increment_data_version, is_within_radius, calculate_lon_margin,
+  calculate_distance_km;

@@ -3,7 +3,7 @@
 -- One row for each name of a club, stadium or competition. rebuildSearchIndex derives it.
 CREATE TABLE search_names (
   kind text NOT NULL CHECK (kind IN ('club', 'stadium', 'competition')),
-  entity_id text NOT NULL,
+  entity_id text COLLATE "C" NOT NULL,
   normalized_name text COLLATE "C" NOT NULL,
   -- The words of the name and of its context, such as a stadium's city.
   words tsvector NOT NULL,

@@ -1,11 +1,11 @@
 import cors from 'cors';
 import express, { type Express } from 'express';
+import type pg from 'pg';
 import type { Logger } from 'pino';
 import { createClubRoutes } from './clubs/routes.js';
 import { createCompetitionRoutes } from './competitions/routes.js';
 import type { Config } from './config.js';
 import { createDataVersionReader } from './db/dataVersion.js';
-import type { Queryable } from './db/pool.js';
 import type { DriveTimeEstimator } from './eta/driveTimeEstimator.js';
 import { createEtaRoutes } from './eta/routes.js';
 import { createEventRoutes } from './events/routes.js';
@@ -30,7 +30,7 @@ const MAX_BODY_SIZE = '100kb';
 
 export interface AppDependencies {
   config: Config;
-  database: Queryable;
+  database: pg.Pool;
   logger: Logger;
   getNow: () => Date;
   estimateDriveTime: DriveTimeEstimator;

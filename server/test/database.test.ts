@@ -7,6 +7,7 @@ import {
 } from '../src/db/connection.js';
 import { migrate } from '../src/db/migrate.js';
 import { runInTransaction } from '../src/db/runInTransaction.js';
+import { runInSnapshot } from '../src/db/statement.js';
 import { setUpTestDatabase } from './support/database.js';
 
 const { pool, url } = setUpTestDatabase();
@@ -41,6 +42,18 @@ describe('runInTransaction', () => {
 
     await expect(transaction).rejects.toThrow('terminating connection');
     expect((await pool.query('SELECT 1')).rowCount).toBe(1);
+  });
+});
+
+describe('runInSnapshot', () => {
+  it('does not see a change committed between its statements', async () => {
+    const [before, after] = await runInSnapshot(pool, async (snapshot) => {
+      const first = await snapshot.query('SELECT version FROM data_version');
+      await pool.query('UPDATE data_version SET version = version + 1');
+      return [first, await snapshot.query('SELECT version FROM data_version')] as const;
+    });
+
+    expect(after.rows).toEqual(before.rows);
   });
 });
 

@@ -11,9 +11,11 @@ export class DatabaseUnavailableError extends Error {
   }
 }
 
-function isUnavailable(error: unknown): boolean {
-  // Any other error from pg is a failed connection or a client-side timeout.
-  return !(error instanceof pg.DatabaseError) || UNAVAILABLE_STATE_PATTERN.test(error.code ?? '');
+function rethrowClassified(error: unknown): never {
+  // An error that PostgreSQL did not send is a failed connection or a client-side timeout.
+  const isUnavailable =
+    !(error instanceof pg.DatabaseError) || UNAVAILABLE_STATE_PATTERN.test(error.code ?? '');
+  throw isUnavailable ? new DatabaseUnavailableError(error) : error;
 }
 
 /** Returns a function that runs `text`, which each connection prepares once. */
@@ -22,11 +24,8 @@ export function defineStatement<Values extends unknown[], Row extends pg.QueryRe
 ) {
   const name = createHash('sha1').update(text).digest('hex');
   return async (queryable: Queryable, ...values: Values): Promise<Row[]> => {
-    try {
-      return (await queryable.query<Row>({ name, text, values })).rows;
-    } catch (error) {
-      throw isUnavailable(error) ? new DatabaseUnavailableError(error) : error;
-    }
+    const result = await queryable.query<Row>({ name, text, values }).catch(rethrowClassified);
+    return result.rows;
   };
 }
 
@@ -40,4 +39,26 @@ export function defineRowStatement<Values extends unknown[], Row extends pg.Quer
     if (!row) throw new Error(`Expected one row, received none: ${text}`);
     return row;
   };
+}
+
+const beginSnapshot = defineStatement('BEGIN ISOLATION LEVEL REPEATABLE READ, READ ONLY');
+const endSnapshot = defineStatement('COMMIT');
+
+/** Runs statements that must all see the same data, whatever an import commits meanwhile. */
+export async function runInSnapshot<Result>(
+  pool: pg.Pool,
+  operation: (snapshot: Queryable) => Promise<Result>,
+): Promise<Result> {
+  const client = await pool.connect().catch(rethrowClassified);
+  try {
+    await beginSnapshot(client);
+    const result = await operation(client);
+    await endSnapshot(client);
+    client.release();
+    return result;
+  } catch (error) {
+    // A ROLLBACK on an unresponsive connection would delay the response by another timeout.
+    client.release(true);
+    throw error;
+  }
 }

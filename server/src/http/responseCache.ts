@@ -11,6 +11,8 @@ const MAX_CACHE_BYTES = 64 * 1024 * 1024;
 const ENTRY_OVERHEAD_BYTES = 512;
 /** A smaller body fits in one packet uncompressed. */
 const MIN_COMPRESSED_BYTES = 1024;
+/** Level 6, the default, takes three times as long for a body that is 10% smaller. */
+const GZIP_LEVEL = 2;
 /** Responses depend on the clock, which advances in steps of this size. */
 const CLOCK_STEP_MS = 60_000;
 /** Devices revalidate every time; a CDN may reuse a response for 30 s. */
@@ -40,7 +42,7 @@ export interface ResponseCache {
 async function encodeResponse(text: string, contentType: string): Promise<CachedResponse> {
   const bytes = Buffer.from(text);
   const isCompressed = bytes.length >= MIN_COMPRESSED_BYTES;
-  const body = isCompressed ? await gzip(bytes) : bytes;
+  const body = isCompressed ? await gzip(bytes, { level: GZIP_LEVEL }) : bytes;
   const etag = `W/"${createHash('sha1').update(body).digest('base64url')}"`;
   return { body, isCompressed, contentType, etag };
 }

@@ -1,8 +1,8 @@
-import type { Queryable } from '../db/pool.js';
+import type pg from 'pg';
 import type { ResponseCache } from './responseCache.js';
 
 /** What the routes of a read-only resource need. */
 export interface RouteContext {
-  database: Queryable;
+  database: pg.Pool;
   cache: ResponseCache;
 }

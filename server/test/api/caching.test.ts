@@ -53,6 +53,39 @@ describe('a cacheable response', () => {
   });
 });
 
+describe('the entities of /v1/fixtures', () => {
+  it('show a change to a stadium', async () => {
+    await requestFixtures();
+
+    await pool.query('UPDATE stadiums SET lat = 51.6');
+
+    expect((await requestFixtures()).body.stadiums).toMatchObject([{ lat: 51.6 }]);
+  });
+
+  it('count upcoming matches by the current time', async () => {
+    let now = new Date('2027-01-16T12:00Z');
+    const server = await startTestServer(url, { getNow: () => now });
+    await requestFixtures(server);
+
+    now = new Date('2027-01-16T20:00Z');
+
+    const { body } = await requestFixtures(server);
+    expect(body.competitions).toMatchObject([{ upcomingMatchCount: 0 }]);
+  });
+
+  it('are complete when an earlier request needed only some of them', async () => {
+    await seedDatabase(pool, {
+      stadiums: [{ id: 'old-trafford', lat: 53.463, lon: -2.291 }],
+      matches: [{ id: 'london' }, { id: 'manchester', stadium_id: 'old-trafford' }],
+    });
+    await requestFixtures();
+
+    expect(await api.getBody('/v1/fixtures', { ...LONDON_WEEK, radiusKm: 500 })).toMatchObject({
+      stadiums: [{ id: 'old-trafford' }, { id: 'stamford-bridge' }],
+    });
+  });
+});
+
 describe('an error response', () => {
   it('is not stored by caches', async () => {
     await api.createRequest().get('/v1/stadiums/unknown').expect('Cache-Control', 'no-store');
