@@ -5,6 +5,7 @@ import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
 import { hideAsync } from 'expo-splash-screen';
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -17,6 +18,7 @@ import { SelectionProvider } from './context/SelectionContext';
 import { ThemeProvider } from './context/ThemeContext';
 import type { Dependencies } from './dependencies';
 import { useAppServices } from './hooks/useAppServices';
+import { createLinking } from './navigation/linking';
 import { RootNavigator } from './navigation/RootNavigator';
 
 const FONTS = {
@@ -29,6 +31,7 @@ const FONTS = {
 
 export function App({ dependencies }: { dependencies: Dependencies }) {
   const services = useAppServices(dependencies);
+  const [linking] = useState(() => createLinking(dependencies.linkPrefixes));
   const [areFontsLoaded, fontError] = useFonts(FONTS);
 
   // The splash screen stays up, so the first frame has the stored theme and the snapshot.
@@ -43,7 +46,7 @@ export function App({ dependencies }: { dependencies: Dependencies }) {
               <CrashBoundary>
                 <QueryProvider>
                   <SelectionProvider>
-                    <RootNavigator />
+                    <RootNavigator linking={linking} />
                     <ToastHost />
                   </SelectionProvider>
                 </QueryProvider>

@@ -1,8 +1,12 @@
-import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  type LinkingOptions,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
 import { OverlayHost } from '../components/ui/Overlay';
-import { useServices } from '../context/AppContext';
 import { useTheme } from '../context/ThemeContext';
 import { ClubScreen } from '../screens/club/ClubScreen';
 import { FiltersScreen } from '../screens/filters/FiltersScreen';
@@ -11,16 +15,13 @@ import { CoverageScreen } from '../screens/settings/CoverageScreen';
 import { CreditsScreen } from '../screens/settings/CreditsScreen';
 import { PrivacyScreen } from '../screens/settings/PrivacyScreen';
 import { StadiumScreen } from '../screens/stadium/StadiumScreen';
-import { createLinking } from './linking';
 import type { RootParamList } from './routes';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<RootParamList>();
 
-export function RootNavigator() {
-  const { linkPrefixes } = useServices();
+export function RootNavigator({ linking }: { linking: LinkingOptions<RootParamList> }) {
   const { scheme, colors } = useTheme();
-  const linking = useMemo(() => createLinking(linkPrefixes), [linkPrefixes]);
   const navigationTheme = useMemo(() => {
     const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
     const { background, border, primary, text } = colors;

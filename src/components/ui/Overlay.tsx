@@ -1,4 +1,5 @@
 import { Portal, PortalProvider } from '@gorhom/portal';
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState, type PropsWithChildren } from 'react';
 import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 import { createRequiredContext } from '../../context/createRequiredContext';
@@ -40,6 +41,7 @@ export function Overlay({
   children,
 }: PropsWithChildren<OverlayProps>) {
   const updateOverlayCount = useUpdateOverlayCount();
+  const navigation = useNavigation();
 
   useEffect(() => {
     Keyboard.dismiss();
@@ -55,11 +57,16 @@ export function Overlay({
     return () => subscription.remove();
   }, [onClose]);
 
+  // A link can open another screen at any time.
+  useEffect(() => navigation.addListener('blur', onClose), [navigation, onClose]);
+
   return (
     <Portal>
       <View
         role="dialog"
         aria-modal
+        accessibilityViewIsModal
+        collapsable={false}
         aria-label={accessibilityLabel}
         onAccessibilityEscape={onClose}
         style={StyleSheet.absoluteFill}

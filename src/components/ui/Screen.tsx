@@ -75,7 +75,6 @@ export function ScrollContent({
       contentContainerStyle={[useContentStyle({ isAboveBar }), layoutStyles.spaced]}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      automaticallyAdjustKeyboardInsets
     >
       {children}
     </ScrollView>

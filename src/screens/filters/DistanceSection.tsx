@@ -22,7 +22,6 @@ interface DistanceSectionProps {
 
 export function DistanceSection({ radiusKm, onChange }: DistanceSectionProps) {
   const { t } = useTranslation();
-  const { colors, scheme } = useTheme();
   const { formatDistance } = useFormatter();
   const { anchor } = useSelection();
   const distance = formatDistance(radiusKm);
@@ -39,28 +38,7 @@ export function DistanceSection({ radiusKm, onChange }: DistanceSectionProps) {
         <RadiusDiagram radiusKm={radiusKm} />
         <View style={styles.controls}>
           <HighlightedText text={describeRadius()} highlightedText={distance} />
-          <Slider
-            testID="distance-slider"
-            accessibilityLabel={t('filters.distance')}
-            aria-valuemin={MIN_RADIUS_KM}
-            aria-valuemax={MAX_RADIUS_KM}
-            aria-valuenow={radiusKm}
-            aria-valuetext={distance}
-            minimumValue={MIN_RADIUS_KM}
-            maximumValue={MAX_RADIUS_KM}
-            step={RADIUS_STEP_KM}
-            value={radiusKm}
-            tapToSeek
-            minimumTrackTintColor={colors.primary}
-            maximumTrackTintColor={colors.textDisabled}
-            thumbTintColor={scheme === 'dark' ? colors.text : colors.primary}
-            onValueChange={(value) => {
-              if (value === radiusKm) return;
-              playSelectionHaptic();
-              onChange(value);
-            }}
-            style={styles.slider}
-          />
+          <RadiusSlider radiusKm={radiusKm} onChange={onChange} />
           <View aria-hidden style={styles.bounds}>
             {[MIN_RADIUS_KM, MAX_RADIUS_KM].map((boundKm) => (
               <AppText key={boundKm} variant="footnote" color="textSecondary">
@@ -71,6 +49,52 @@ export function DistanceSection({ radiusKm, onChange }: DistanceSectionProps) {
         </View>
       </Card>
     </Section>
+  );
+}
+
+/** The wrapper speaks for the slider, whose own view exposes neither a label nor the distance. */
+function RadiusSlider({ radiusKm, onChange }: DistanceSectionProps) {
+  const { t } = useTranslation();
+  const { colors, scheme } = useTheme();
+  const { formatDistance } = useFormatter();
+
+  function changeRadius(nextRadiusKm: number): void {
+    const isInRange = nextRadiusKm >= MIN_RADIUS_KM && nextRadiusKm <= MAX_RADIUS_KM;
+    if (!isInRange || nextRadiusKm === radiusKm) return;
+    playSelectionHaptic();
+    onChange(nextRadiusKm);
+  }
+
+  return (
+    <View
+      accessible
+      accessibilityRole="adjustable"
+      aria-label={t('filters.distance')}
+      aria-valuemin={MIN_RADIUS_KM}
+      aria-valuemax={MAX_RADIUS_KM}
+      aria-valuenow={radiusKm}
+      aria-valuetext={formatDistance(radiusKm)}
+      accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
+      onAccessibilityAction={({ nativeEvent: { actionName } }) =>
+        changeRadius(radiusKm + (actionName === 'increment' ? RADIUS_STEP_KM : -RADIUS_STEP_KM))
+      }
+    >
+      <View aria-hidden>
+        <Slider
+          testID="distance-slider"
+          minimumValue={MIN_RADIUS_KM}
+          maximumValue={MAX_RADIUS_KM}
+          step={RADIUS_STEP_KM}
+          value={radiusKm}
+          tapToSeek
+          minimumTrackTintColor={colors.primary}
+          maximumTrackTintColor={colors.textDisabled}
+          thumbTintColor={scheme === 'dark' ? colors.text : colors.primary}
+          onValueChange={changeRadius}
+          style={styles.slider}
+        />
+      </View>
+    </View>
   );
 }
 

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { AppText } from '../../components/ui/AppText';
+import { AlertText } from '../../components/ui/AlertText';
 import { Button, ButtonRow } from '../../components/ui/Button';
 import { IconButton } from '../../components/ui/IconButton';
 import { Screen, ScreenFooter, ScreenHeader } from '../../components/ui/Screen';
@@ -64,11 +64,7 @@ export function FiltersScreen({ navigation }: RootScreenProps<'Filters'>) {
         />
       </CompetitionPicker>
       <ScreenFooter>
-        {isNoneTicked && (
-          <AppText variant="caption" color="warning" role="alert" isCentered>
-            {t('filters.noneSelected')}
-          </AppText>
-        )}
+        {isNoneTicked && <AlertText text={t('filters.noneSelected')} color="warning" isCentered />}
         <ButtonRow>
           <Button label={t('filters.reset')} variant="secondary" onPress={reset} />
           <Button

@@ -13,6 +13,7 @@ import { useDeviceState } from '../../context/AppContext';
 import { useFormatter } from '../../context/FormatterContext';
 import { useSelection } from '../../context/SelectionContext';
 import { createThemedStyles, useTheme } from '../../context/ThemeContext';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useOpenTab } from '../../hooks/useTabNavigation';
 import type { RootNavigation } from '../../navigation/routes';
 import { FilterChips } from './FilterChips';
@@ -96,6 +97,8 @@ function OfflineBanner({ loadedAt }: { loadedAt: string }) {
   const styles = useStyles();
   const { formatRelativeTime } = useFormatter();
   const relativeTime = useDeviceState((device) => formatRelativeTime(loadedAt, device.nowMs));
+  const text = t('map.offlineBanner', { relativeTime });
+  useAnnouncement(text);
   return (
     <View role="alert" style={styles.banner}>
       <Icon name="cloud-offline" size={16} color="background" />
@@ -105,7 +108,7 @@ function OfflineBanner({ loadedAt }: { loadedAt: string }) {
         maxFontSizeMultiplier={1.3}
         style={styles.bannerText}
       >
-        {t('map.offlineBanner', { relativeTime })}
+        {text}
       </AppText>
     </View>
   );

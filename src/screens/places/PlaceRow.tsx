@@ -12,6 +12,9 @@ import { useShowOnMap } from '../../hooks/useTabNavigation';
 import { playSelectionHaptic } from '../../services/haptics';
 import { useMoveActions } from './useMoveActions';
 
+/** A drag that starts after the finger has lifted never ends, so a mere tap must not start one. */
+const HANDLE_PRESS_DELAY_MS = 100;
+
 export function PlaceRow({
   place,
   onOpenOptions,
@@ -54,7 +57,8 @@ export function PlaceRow({
               testID="drag-handle"
               aria-hidden
               tabIndex={-1}
-              onPressIn={startDrag}
+              onLongPress={startDrag}
+              delayLongPress={HANDLE_PRESS_DELAY_MS}
               style={styles.dragHandle}
             >
               <Icon name="reorder-three" size={24} />

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../components/ui/AppText';
+import { AlertText } from '../../components/ui/AlertText';
 import { Button, ButtonRow } from '../../components/ui/Button';
 import { Dialog } from '../../components/ui/Dialog';
 import { TextField } from '../../components/ui/TextField';
@@ -53,9 +53,10 @@ function RenameForm({ place, onClose }: RenameDialogProps) {
         selectTextOnFocus
       />
       {error && (
-        <AppText variant="caption" color="error" role="alert">
-          {t(`places.labelError.${error}`, { max: MAX_PLACE_LABEL_LENGTH })}
-        </AppText>
+        <AlertText
+          text={t(`places.labelError.${error}`, { max: MAX_PLACE_LABEL_LENGTH })}
+          color="error"
+        />
       )}
       <ButtonRow>
         <Button label={t('common.cancel')} variant="secondary" onPress={onClose} />

@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View, type TextInput } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, StyleSheet, View, type TextInput } from 'react-native';
 import { OfflineNotice } from '../../components/ui/Notice';
 import { Screen, ScrollContent } from '../../components/ui/Screen';
 import { SkeletonRows } from '../../components/ui/SkeletonRows';
@@ -66,11 +66,14 @@ export function SearchScreen() {
           isBusy={isFetching && !isOffline}
         />
       </View>
-      <ScrollContent isAboveBar>{renderBody()}</ScrollContent>
+      <KeyboardAvoidingView behavior="padding" style={styles.body}>
+        <ScrollContent isAboveBar>{renderBody()}</ScrollContent>
+      </KeyboardAvoidingView>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
+  body: { flex: 1 },
   field: { paddingHorizontal: spacing.lg, paddingTop: 10, paddingBottom: spacing.md },
 });

@@ -28,7 +28,13 @@ import { StadiumPicture } from './StadiumPicture';
 const COLLAPSE_OFFSET = 130;
 
 export function StadiumScreen({ route }: RootScreenProps<'Stadium'>) {
-  const season = useStadiumDetail(route.params.stadiumId);
+  const { stadiumId } = route.params;
+  // A link to another stadium reuses this screen; the key resets its scroll position and sheets.
+  return <StadiumContent key={stadiumId} stadiumId={stadiumId} />;
+}
+
+function StadiumContent({ stadiumId }: { stadiumId: string }) {
+  const season = useStadiumDetail(stadiumId);
   const listProps = useFixtureListProps('month', { hidesStadium: true });
   const contentStyle = useContentStyle();
   const { isCollapsed, scrollProps } = useHeaderCollapse(COLLAPSE_OFFSET);
@@ -66,7 +72,7 @@ function StadiumSummary({ detail, listState }: StadiumSummaryProps) {
 
   return (
     <View style={styles.summary}>
-      <StadiumPicture key={stadium.id} stadium={stadium} tintColor={getClubColor(homeClubs[0])} />
+      <StadiumPicture stadium={stadium} tintColor={getClubColor(homeClubs[0])} />
       <View>
         <AppText variant="display" role="heading" maxFontSizeMultiplier={1.4}>
           {stadium.name}
