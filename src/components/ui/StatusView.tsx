@@ -9,9 +9,11 @@ import { Button, ButtonRow } from './Button';
 import { Icon, type IconName } from './Icon';
 
 interface StatusViewProps {
-  icon: IconName;
+  icon?: IconName;
   title?: string;
   message: string;
+  /** A second line under `message`. */
+  hint?: string;
   /** For the little room inside a sheet or below other content. */
   isCompact?: boolean;
 }
@@ -21,15 +23,19 @@ export function StatusView({
   icon,
   title,
   message,
+  hint,
   isCompact,
   children,
 }: PropsWithChildren<StatusViewProps>) {
   const styles = useStyles();
   return (
     <View style={isCompact ? styles.compactContainer : styles.container}>
-      <View style={[styles.iconCircle, isCompact && styles.compactIconCircle]}>
-        <Icon name={icon} size={isCompact ? 22 : 30} />
-      </View>
+      {icon && (
+        <View style={[styles.iconCircle, isCompact && styles.compactIconCircle]}>
+          {' '}
+          <Icon name={icon} size={isCompact ? 22 : 30} />
+        </View>
+      )}
       {title && (
         <AppText variant="heading" role="heading" isCentered>
           {title}
@@ -38,6 +44,11 @@ export function StatusView({
       <AppText color={title ? 'textSecondary' : 'text'} isCentered style={styles.message}>
         {message}
       </AppText>
+      {hint && (
+        <AppText variant="caption" color="textSecondary" isCentered style={styles.message}>
+          {hint}
+        </AppText>
+      )}
       {children && (
         <View style={styles.actions}>
           <ButtonRow>{children}</ButtonRow>

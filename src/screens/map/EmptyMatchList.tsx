@@ -64,6 +64,7 @@ function NoMatches({ anchor }: { anchor: Anchor }) {
   const alternatives = counts && findAlternatives(counts, { anchor, filter }, today);
   const { dates, radiusKm } = alternatives ?? {};
   const hasCompetitionFilter = filter.competitionIds.length > 0;
+  const isRadiusUncovered = dates === null && !hasCompetitionFilter;
 
   if (meta && (meta.lastSeasonDate === null || meta.lastSeasonDate < today)) {
     return <StatusView icon="hourglass-outline" message={t('map.seasonOver')} isCompact />;
@@ -76,7 +77,16 @@ function NoMatches({ anchor }: { anchor: Anchor }) {
     );
   }
   return (
-    <StatusView icon="football-outline" message={t('map.noMatches')} isCompact>
+    <StatusView
+      icon={isRadiusUncovered ? undefined : 'football-outline'}
+      message={t('map.noMatches')}
+      hint={
+        isRadiusUncovered
+          ? t('map.radiusNotCovered', { distance: formatDistance(filter.radiusKm) })
+          : undefined
+      }
+      isCompact
+    >
       {dates && (
         <Button
           label={t('map.jumpToDate', { date: formatDate(dates.startDate, 'dayMonth') })}
