@@ -38,7 +38,9 @@ export function SelectionProvider({ children }: PropsWithChildren) {
   const storedSnapshot = useStore(stores.snapshot);
   const filter = useCurrentFilter();
   const { loadedSnapshot, isOffline, isFetching, refetch } = useFixturesQuery(anchor, filter);
-  const [isEdited, setIsEdited] = useState(false);
+  // An edit is pending until a load replaces the snapshot that was stored when it was made.
+  const [snapshotAtEdit, setSnapshotAtEdit] = useState<CacheSnapshot | null>(null);
+  const hasPendingEdit = snapshotAtEdit === storedSnapshot;
 
   const snapshot = loadedSnapshot ?? storedSnapshot;
   const selectedView = useMemo(
@@ -47,7 +49,7 @@ export function SelectionProvider({ children }: PropsWithChildren) {
   );
 
   // Until the user asks for something else, the last loaded matches are better than none.
-  const needsFallback = !selectedView && !isEdited && (anchor !== null || isOffline);
+  const needsFallback = !selectedView && !hasPendingEdit && (anchor !== null || isOffline);
   const fallbackView = useMemo(
     () => (needsFallback && storedSnapshot ? createOriginalView(storedSnapshot) : null),
     [needsFallback, storedSnapshot],
@@ -58,7 +60,7 @@ export function SelectionProvider({ children }: PropsWithChildren) {
     const displayedFilter = view?.filter ?? filter;
 
     function setAnchor(nextAnchor: Anchor): void {
-      setIsEdited(true);
+      setSnapshotAtEdit(stores.snapshot.getState());
       const followsDevice = nextAnchor.type === 'device';
       void stores.anchors.update(({ lastPlace }) => ({
         active: nextAnchor,
@@ -75,14 +77,14 @@ export function SelectionProvider({ children }: PropsWithChildren) {
       isFetching,
       setAnchor,
       updateFilter(change) {
-        setIsEdited(true);
+        setSnapshotAtEdit(stores.snapshot.getState());
         if (fallbackView) setAnchor(fallbackView.anchor);
         void stores.filter.update(() => ({ ...displayedFilter, ...change }));
       },
       restoreSnapshot(snapshot) {
         setAnchor(snapshot.anchor);
         void stores.filter.update(() => snapshot.filter);
-        setIsEdited(false);
+        setSnapshotAtEdit(null);
       },
       refetch: () => void refetch(),
     };

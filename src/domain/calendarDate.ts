@@ -1,6 +1,7 @@
 import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatISO } from 'date-fns/formatISO';
+import { isValid } from 'date-fns/isValid';
 import { parseISO } from 'date-fns/parseISO';
 
 /** `YYYY-MM-DD`. It belongs to no zone, and compares correctly as a string. */
@@ -8,6 +9,13 @@ export type CalendarDate = string;
 
 export const MS_PER_MINUTE = 60_000;
 export const MS_PER_DAY = 86_400_000;
+
+const DATE_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
+
+/** False for a day that its month does not have. */
+export function isCalendarDate(value: unknown): value is CalendarDate {
+  return typeof value === 'string' && DATE_PATTERN.test(value) && isValid(parseISO(value));
+}
 
 export function addCalendarDays(date: CalendarDate, dayCount: number): CalendarDate {
   return formatISO(addDays(parseISO(date), dayCount), { representation: 'date' });

@@ -29,7 +29,10 @@ function findKickoffChange(before: Match, after: Match): TripChange | null {
 /** What differs from the state that the user last acknowledged, most important first. */
 export function listTripChanges({ match, isListed, acknowledged }: TripEntry): TripChange[] {
   if (!isListed) return acknowledged.isListed ? ['unlisted'] : [];
-  if (match.status === 'played') return [];
+  if (match.status === 'played') {
+    // The user may still be planning for the saved date.
+    return findKickoffChange(acknowledged.match, match) === 'moved' ? ['moved'] : [];
+  }
   if (match.status !== 'scheduled') {
     return match.status === acknowledged.match.status && acknowledged.isListed
       ? []

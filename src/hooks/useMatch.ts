@@ -13,14 +13,27 @@ interface MatchLookup {
 
 const getMatchQueryKey = (matchId: string) => ['match', matchId];
 
+function hasChanged(before: MatchLookup, after: MatchLookup): boolean {
+  return (
+    before.isListed !== after.isListed ||
+    before.fixture?.match.updatedAt !== after.fixture?.match.updatedAt
+  );
+}
+
 export function useMatch(matchId: string) {
   const { api } = useServices();
   return useQuery({
     queryKey: getMatchQueryKey(matchId),
     queryFn: async ({ client, queryKey, signal }): Promise<MatchLookup> => {
       const [fixture] = listFixtures(await api.getMatches([matchId], signal), null);
-      const lastKnownFixture = client.getQueryData<MatchLookup>(queryKey)?.fixture ?? null;
-      return { fixture: fixture ?? lastKnownFixture, isListed: fixture !== undefined };
+      const isListed = fixture !== undefined;
+      const lastLookup = client.getQueryData<MatchLookup>(queryKey);
+      const lookup = { fixture: fixture ?? lastLookup?.fixture ?? null, isListed };
+      if (lastLookup && hasChanged(lastLookup, lookup)) {
+        // The lists and the trip under this screen still show the earlier details.
+        void client.invalidateQueries({ predicate: (query) => query.queryKey[0] !== queryKey[0] });
+      }
+      return lookup;
     },
   });
 }

@@ -33,15 +33,19 @@ export async function locateDevice(
   location: LocationService,
   { canPrompt }: { canPrompt: boolean },
 ): Promise<LocationResult> {
+  async function readPosition(): Promise<LocationResult> {
+    const isGranted = canPrompt || (await location.hasPermission());
+    if (!isGranted) return { status: 'denied' };
+    return { status: 'located', position: await location.getPosition() };
+  }
+
   let timer: ReturnType<typeof setTimeout> | undefined;
   try {
-    const isGranted = await (canPrompt ? location.requestPermission() : location.hasPermission());
-    if (!isGranted) return { status: 'denied' };
-    const timeout = new Promise<null>((resolve) => {
-      timer = setTimeout(() => resolve(null), LOCATION_TIMEOUT_MS);
+    if (canPrompt && !(await location.requestPermission())) return { status: 'denied' };
+    const timeout = new Promise<LocationResult>((resolve) => {
+      timer = setTimeout(() => resolve({ status: 'unavailable' }), LOCATION_TIMEOUT_MS);
     });
-    const position = await Promise.race([location.getPosition(), timeout]);
-    return position ? { status: 'located', position } : { status: 'unavailable' };
+    return await Promise.race([readPosition(), timeout]);
   } catch {
     return { status: 'unavailable' };
   } finally {

@@ -1,17 +1,24 @@
 // Plain guards rather than schemas: a fixtures response has thousands of entities, and a schema
 // library's call per field dominates the time to draw the list in an interpreter such as Hermes.
+import { isCalendarDate } from '../../domain/calendarDate';
 import type { Club, Competition, FixtureSet, Match, Stadium } from '../../domain/model';
 
 type UnknownRecord = Record<string, unknown>;
 
+const MAX_UTC_OFFSET_MINUTES = 14 * 60;
 const MATCH_STATUSES = new Set<unknown>(['scheduled', 'postponed', 'cancelled', 'played']);
 
 function isRecord(value: unknown): value is UnknownRecord {
   return typeof value === 'object' && value !== null;
 }
 
-function isTimestamp(value: unknown): boolean {
-  return typeof value === 'string' && !Number.isNaN(Date.parse(value));
+function isWithin(value: unknown, maxMagnitude: number): boolean {
+  return typeof value === 'number' && Math.abs(value) <= maxMagnitude;
+}
+
+/** `Date.parse` would read a timestamp without a zone as device time. */
+function isUtcTimestamp(value: unknown): boolean {
+  return typeof value === 'string' && value.endsWith('Z') && !Number.isNaN(Date.parse(value));
 }
 
 export function isMatch(value: unknown): value is Match {
@@ -22,10 +29,10 @@ export function isMatch(value: unknown): value is Match {
     typeof value.homeClubId === 'string' &&
     typeof value.awayClubId === 'string' &&
     typeof value.stadiumId === 'string' &&
-    isTimestamp(value.kickoffUtc) &&
+    isUtcTimestamp(value.kickoffUtc) &&
     typeof value.kickoffConfirmed === 'boolean' &&
     typeof value.hasKickoffTime === 'boolean' &&
-    typeof value.stadiumUtcOffsetMinutes === 'number' &&
+    isWithin(value.stadiumUtcOffsetMinutes, MAX_UTC_OFFSET_MINUTES) &&
     MATCH_STATUSES.has(value.status) &&
     (value.roundName === null || typeof value.roundName === 'string') &&
     typeof value.updatedAt === 'string'
@@ -53,8 +60,8 @@ export function isStadium(value: unknown): value is Stadium {
     typeof value.name === 'string' &&
     typeof value.city === 'string' &&
     typeof value.countryCode === 'string' &&
-    typeof value.lat === 'number' &&
-    typeof value.lon === 'number' &&
+    isWithin(value.lat, 90) &&
+    isWithin(value.lon, 180) &&
     typeof value.timeZone === 'string' &&
     (value.capacity === null || typeof value.capacity === 'number') &&
     (value.photoUrl === null || typeof value.photoUrl === 'string') &&
@@ -76,9 +83,9 @@ export function isCompetition(value: unknown): value is Competition {
     (value.tier === null || typeof value.tier === 'number') &&
     typeof value.upcomingMatchCount === 'number' &&
     typeof value.sourceName === 'string' &&
-    (value.lastCheckedAt === null || isTimestamp(value.lastCheckedAt)) &&
-    (value.lastResultDate === null || isTimestamp(value.lastResultDate)) &&
-    (value.firstMissingResultDate === null || isTimestamp(value.firstMissingResultDate)) &&
+    (value.lastCheckedAt === null || isUtcTimestamp(value.lastCheckedAt)) &&
+    (value.lastResultDate === null || isCalendarDate(value.lastResultDate)) &&
+    (value.firstMissingResultDate === null || isCalendarDate(value.firstMissingResultDate)) &&
     typeof value.isSample === 'boolean'
   );
 }

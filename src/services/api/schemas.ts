@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { isCalendarDate, type CalendarDate } from '../../domain/calendarDate';
 import type {
   Club,
   ClubDetail,
@@ -18,7 +19,7 @@ import {
   isStadium,
 } from './entityGuards';
 
-export const calendarDateSchema = v.pipe(v.string(), v.isoDate());
+export const calendarDateSchema = v.custom<CalendarDate>(isCalendarDate);
 export const timestampSchema = v.pipe(v.string(), v.isoTimestamp());
 export const coordinateEntries = {
   lat: v.pipe(v.number(), v.minValue(-90), v.maxValue(90)),

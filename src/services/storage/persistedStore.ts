@@ -1,6 +1,11 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { KeyValueStorage } from './keyValueStorage';
-import { readStoredValue, writeStoredValue, type StoredValue } from './storedValue';
+import {
+  readStoredValue,
+  writeStoredValue,
+  type ReadResult,
+  type StoredValue,
+} from './storedValue';
 
 export interface PersistedStore<Value> extends Pick<
   StoreApi<Value>,
@@ -10,6 +15,8 @@ export interface PersistedStore<Value> extends Pick<
   update(getNextValue: (value: Value) => Value): Promise<boolean>;
   /** Writes the value if an earlier write failed, and resolves to whether it is now saved. */
   flush(): Promise<boolean>;
+  /** Deletes the stored copy to free its space. The value stays in memory. */
+  evict(): Promise<void>;
 }
 
 export async function loadPersistedStore<Value>(
@@ -17,24 +24,26 @@ export async function loadPersistedStore<Value>(
   storedValue: StoredValue<Value>,
   defaultValue: Value,
 ): Promise<PersistedStore<Value>> {
-  let initialValue = defaultValue;
+  let readResult: ReadResult<Value> = {};
   let isWritable = true;
   try {
-    initialValue = (await readStoredValue(storage, storedValue)) ?? defaultValue;
+    readResult = await readStoredValue(storage, storedValue);
   } catch {
     // What users created may still be intact, so it must not be overwritten.
     isWritable = storedValue.recoverySchema === undefined;
   }
 
+  const { value: initialValue = defaultValue, unreadableText } = readResult;
   const store = createStore<Value>(() => initialValue);
   let savedValue = initialValue;
-  let lastWrite = Promise.resolve(true);
+  let lastWrite: Promise<unknown> = Promise.resolve();
 
   async function writeCurrentValue(): Promise<boolean> {
     const value = store.getState();
     if (value === savedValue) return true;
     if (!isWritable) return false;
     try {
+      if (unreadableText) await storage.setItem(`${storedValue.key}.unreadable`, unreadableText);
       await writeStoredValue(storage, storedValue, value);
       savedValue = value;
       return true;
@@ -43,10 +52,14 @@ export async function loadPersistedStore<Value>(
     }
   }
 
-  function flush(): Promise<boolean> {
-    lastWrite = lastWrite.then(writeCurrentValue);
-    return lastWrite;
+  /** `write` must not reject. */
+  function enqueueWrite<Result>(write: () => Promise<Result>): Promise<Result> {
+    const result = lastWrite.then(write);
+    lastWrite = result;
+    return result;
   }
+
+  const flush = () => enqueueWrite(writeCurrentValue);
 
   return {
     getState: store.getState,
@@ -57,5 +70,6 @@ export async function loadPersistedStore<Value>(
       return flush();
     },
     flush,
+    evict: () => enqueueWrite(() => storage.removeItem(storedValue.key).catch(() => undefined)),
   };
 }

@@ -6,10 +6,7 @@ export interface StoredValue<Value> {
   /** Raising it requires a migration from the previous version in `readStoredValue`. */
   version: number;
   schema: v.GenericSchema<unknown, Value>;
-  /**
-   * For what users created: when `schema` rejects the value, the stored text is copied to
-   * `<key>.unreadable` and this schema keeps the readable part.
-   */
+  /** For what users created: when `schema` rejects the value, this keeps the readable part. */
   recoverySchema?: v.GenericSchema<unknown, Value>;
 }
 
@@ -23,19 +20,24 @@ function parseStoredText<Value>(
   return result.success ? result.output.value : undefined;
 }
 
-/** Resolves to undefined when the value is absent or invalid; rejects when the storage fails. */
+export interface ReadResult<Value> {
+  /** Absent when nothing readable is stored. */
+  value?: Value;
+  /** The stored text, when users created it and `value` does not hold all of it. */
+  unreadableText?: string;
+}
+
+/** Rejects when the storage fails. */
 export async function readStoredValue<Value>(
   storage: KeyValueStorage,
   { key, version, schema, recoverySchema }: StoredValue<Value>,
-): Promise<Value | undefined> {
+): Promise<ReadResult<Value>> {
   const text = await storage.getItem(key);
-  if (text === null) return undefined;
+  if (text === null) return {};
 
   const value = parseStoredText(text, version, schema);
-  if (value !== undefined || !recoverySchema) return value;
-
-  await storage.setItem(`${key}.unreadable`, text);
-  return parseStoredText(text, version, recoverySchema);
+  if (value !== undefined || !recoverySchema) return { value };
+  return { value: parseStoredText(text, version, recoverySchema), unreadableText: text };
 }
 
 /** Null deletes the stored value. */

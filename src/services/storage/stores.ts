@@ -19,7 +19,10 @@ export async function loadStores(
     null,
   );
 
-  /** When a write fails, the snapshot, which can be loaded again, gives up its space. */
+  /**
+   * For what users cannot load again. When a write fails, the snapshot gives up its space; a second
+   * failure is reported.
+   */
   async function loadUserStore<Value>(
     storedValue: StoredValue<Value>,
     defaultValue: Value,
@@ -29,7 +32,7 @@ export async function loadStores(
       ...store,
       async update(getNextValue) {
         if (await store.update(getNextValue)) return true;
-        await (await snapshotLoad).update(() => null);
+        await (await snapshotLoad).evict();
         const isSaved = await store.flush();
         if (!isSaved) onSaveFailure();
         return isSaved;
@@ -41,12 +44,16 @@ export async function loadStores(
     await Promise.all([
       snapshotLoad,
       loadUserStore(values.STORED_SETTINGS, values.DEFAULT_SETTINGS),
-      loadUserStore(values.STORED_ANCHORS, { active: null, lastPlace: null, followsDevice: false }),
-      loadUserStore(values.STORED_FILTER, createDefaultFilter(today)),
+      loadPersistedStore(storage, values.STORED_ANCHORS, {
+        active: null,
+        lastPlace: null,
+        followsDevice: false,
+      }),
+      loadPersistedStore(storage, values.STORED_FILTER, createDefaultFilter(today)),
       loadUserStore(values.STORED_PLACES, []),
-      loadUserStore(values.STORED_RECENT_SEARCHES, []),
+      loadPersistedStore(storage, values.STORED_RECENT_SEARCHES, []),
       loadUserStore(values.STORED_TRIP, []),
-      loadUserStore(values.STORED_DRIVE_TIMES, {}),
+      loadPersistedStore(storage, values.STORED_DRIVE_TIMES, {}),
     ]);
   return { snapshot, settings, anchors, filter, places, recentSearches, trip, driveTimes };
 }
