@@ -1,4 +1,5 @@
 import 'react-native-gesture-handler/jestSetup';
+import { restoreTimeZones } from './timeZone';
 
 jest.mock('react-native-safe-area-context', () => {
   return jest.requireActual('react-native-safe-area-context/jest/mock').default;
@@ -7,3 +8,5 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
   ...jest.requireActual('@gorhom/bottom-sheet/mock'),
 }));
+
+afterEach(restoreTimeZones);
