@@ -42,7 +42,7 @@ function captureListeners(emitter) {
 interface FakeDeviceOptions {
   timeZone: string;
   isConnected: boolean;
-  initialUrl: string | null;
+  initialUrl: string | Promise<string> | null;
 }
 
 /** The operating system's side of the app: zone, connectivity, life cycle, links and Back. */

@@ -33,7 +33,7 @@ interface RenderOptions {
   /** Null denies the location permission. */
   position?: Coordinates | null;
   installedSchemes?: string[];
-  initialUrl?: string | null;
+  initialUrl?: string | Promise<string> | null;
   dependencies?: Partial<Dependencies>;
 }
 

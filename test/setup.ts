@@ -9,4 +9,7 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   ...jest.requireActual('@gorhom/bottom-sheet/mock'),
 }));
 
+// React's development build captures a stack for every element, and Jest raises the limit to 100.
+Error.stackTraceLimit = 10;
+
 afterEach(restoreTimeZones);

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { createTripEntry } from '../../src/domain/trip';
 import { createHttpFixturesApi } from '../../src/services/api/httpFixturesApi';
 import {
@@ -70,6 +71,16 @@ describe('snapshot', () => {
 
     expect(listMatches()).toEqual(LONDON_WEEK_TEAMS);
     expect(screen.getByText('Offline — showing matches loaded 2 hours ago')).toBeOnTheScreen();
+  });
+
+  it('is announced as offline when the connection drops', async () => {
+    const app = await renderApp();
+
+    await app.setConnected(false);
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      'Offline — showing matches loaded just now',
+    );
   });
 
   it('keeps its own dates when the preset has moved on', async () => {

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import {
   buildClub,
@@ -244,6 +244,18 @@ describe('Filters', () => {
       maximumValue: 500,
       step: 25,
     });
+  });
+
+  it('lets a screen reader step the distance, but not below 25 km', async () => {
+    await renderFilters({ stored: { filter: buildFilter({ radiusKm: 50 }) } });
+    const event = { nativeEvent: { actionName: 'decrement' } };
+    const decrementDistance = () =>
+      runAndSettle(() => fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', event));
+
+    await decrementDistance();
+    await decrementDistance();
+
+    expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({ now: 25 });
   });
 
   it('lists only matches within the applied distance', async () => {

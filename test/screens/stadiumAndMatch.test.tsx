@@ -17,6 +17,7 @@ import { PUBLIC_BASE_URL, renderApp } from '../renderApp';
 import { ARSENAL_CHELSEA, CHARLTON_MILLWALL, LONDON_WEEK_TEAMS, MADRID_SEVILLA } from '../season';
 import { rejectTimeZone } from '../timeZone';
 import {
+  advanceTime,
   listLabels,
   listMatches,
   listTexts,
@@ -141,6 +142,16 @@ describe('stadium links', () => {
     await app.pressBack();
 
     expect(listMatches()).toEqual(LONDON_WEEK_TEAMS);
+  });
+
+  it('opens from a cold start when the system is slow to report the link', async () => {
+    let reportUrl;
+    await renderApp({ initialUrl: new Promise((resolve) => (reportUrl = resolve)) });
+    await advanceTime(1000);
+
+    await runAndSettle(() => reportUrl(getStadiumUrl(BERNABEU.id)));
+
+    expect(queryHeading('Bernabeu')).toBeOnTheScreen();
   });
 
   it('opens from a warm start, and Back leads to the Map', async () => {
