@@ -36,7 +36,7 @@ export function MapFooter({ sheetTop, minTop, isLocating, onLocate }: MapFooterP
     transform: [{ translateY: Math.max(sheetTop.get(), minTop) - FOOTER_HEIGHT }],
   }));
   return (
-    <Animated.View style={[styles.footer, positionStyle]}>
+    <Animated.View pointerEvents="box-none" style={[styles.footer, positionStyle]}>
       <MapAttribution />
       <IconButton
         icon="navigate"
@@ -61,7 +61,6 @@ const useStyles = createThemedStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'flex-end',
     justifyContent: 'space-between',
-    pointerEvents: 'box-none',
   },
   attribution: {
     marginBottom: spacing.xs,
