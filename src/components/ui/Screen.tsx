@@ -66,15 +66,23 @@ export function useContentStyle({ isAboveBar = false } = {}) {
   return [layoutStyles.content, { paddingBottom: spacing.xl + (isAboveBar ? 0 : bottom) }];
 }
 
+interface ScrollContentProps {
+  isAboveBar?: boolean;
+  /** Lets a keyboard scroll content that has no control of its own. */
+  isFocusable?: boolean;
+}
+
 export function ScrollContent({
   isAboveBar,
+  isFocusable,
   children,
-}: PropsWithChildren<{ isAboveBar?: boolean }>) {
+}: PropsWithChildren<ScrollContentProps>) {
   return (
     <ScrollView
       contentContainerStyle={[useContentStyle({ isAboveBar }), layoutStyles.spaced]}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
+      tabIndex={isFocusable ? 0 : undefined}
     >
       {children}
     </ScrollView>

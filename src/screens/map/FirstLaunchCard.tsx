@@ -25,7 +25,7 @@ export function FirstLaunchCard({ onUseLocation, onSearch }: FirstLaunchCardProp
       <MapAttribution />
       <ScrollView style={styles.card} contentContainerStyle={styles.content}>
         <View style={styles.brand}>
-          <Image source={logoMark} alt="" style={styles.logo} />
+          <Image source={logoMark} accessibilityLabel="" style={styles.logo} />
           <AppText variant="heading">Floodlit</AppText>
         </View>
         <AppText variant="display" role="heading" maxFontSizeMultiplier={1.4}>

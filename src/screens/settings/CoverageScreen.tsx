@@ -47,6 +47,7 @@ export function CoverageScreen() {
         keyExtractor={(competition) => competition.id}
         contentContainerStyle={useContentStyle()}
         stickySectionHeadersEnabled
+        tabIndex={0}
         ListHeaderComponent={
           competitions.length > 0 ? (
             <AppText color="textSecondary" style={styles.summary}>

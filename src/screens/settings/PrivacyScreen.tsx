@@ -19,7 +19,7 @@ export function PrivacyScreen() {
   return (
     <Screen>
       <ScreenHeader title={t('privacy.title')} hasBackButton />
-      <ScrollContent>
+      <ScrollContent isFocusable>
         {TOPICS.map(({ key, icon }) => (
           <Card key={key} style={styles.card}>
             <View style={styles.titleLine}>

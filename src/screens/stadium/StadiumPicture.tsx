@@ -35,7 +35,7 @@ export function StadiumPicture({ stadium, tintColor }: StadiumPictureProps) {
         <Image
           testID="stadium-photo"
           source={{ uri: stadium.photoUrl, headers }}
-          alt={isPhotoLoaded ? t('stadium.photo', { name: stadium.name }) : ''}
+          accessibilityLabel={isPhotoLoaded ? t('stadium.photo', { name: stadium.name }) : ''}
           contentFit="cover"
           onLoad={() => setIsPhotoLoaded(true)}
           style={StyleSheet.absoluteFill}
