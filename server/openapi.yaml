@@ -2,7 +2,9 @@ openapi: 3.0.3
 info:
   title: Floodlit fixtures service
   version: 1.0.0
-  description: Read-only fixtures, places and drive times, and anonymous telemetry. No authentication.
+  description: >-
+    Read-only fixtures, places and drive times, and anonymous telemetry. No authentication. Limits,
+    errors and caching are described in docs/api.md.
 paths:
   /v1/fixtures:
     get:

@@ -32,7 +32,7 @@ CREATE TABLE place_names (
 
 CREATE INDEX place_names_prefix_index ON place_names (normalized_name)
   INCLUDE (place_id, alternate_name, weight);
--- Serves short prefixes and spelling correction, which would otherwise read thousands of rows.
+-- Short prefixes and spelling correction consider only major places.
 CREATE INDEX place_names_major_index ON place_names (normalized_name)
   INCLUDE (place_id, alternate_name, weight) WHERE weight >= 4;
 

@@ -1,4 +1,4 @@
-import { rateLimit } from 'express-rate-limit';
+import { ipKeyGenerator, rateLimit } from 'express-rate-limit';
 import { Problem } from './problem.js';
 
 const WINDOW_SECONDS = 60;
@@ -11,8 +11,8 @@ export function createRateLimiter(requestsPerMinute: number) {
     // A CDN would store these per-client headers with a shared response.
     standardHeaders: false,
     legacyHeaders: false,
-    // This check prints the client address when it fails.
-    validate: { ip: false },
+    // A dual-stack socket reports IPv4 as ::ffff:a.b.c.d, which is slow to parse as IPv6.
+    keyGenerator: ({ ip = '' }) => ipKeyGenerator(ip.replace(/^::ffff:(?=\d+\.)/, '')),
     handler: (_request, _response, next) =>
       next(
         new Problem(429, `More than ${requestsPerMinute} requests per minute from this address`, {

@@ -12,7 +12,7 @@ const ENTRY_OVERHEAD_BYTES = 512;
 /** A smaller body fits in one packet uncompressed. */
 const MIN_COMPRESSED_BYTES = 1024;
 /** Level 6, the default, takes three times as long for a body that is 10% smaller. */
-const GZIP_LEVEL = 2;
+const GZIP_OPTIONS = { level: 2, chunkSize: 128 * 1024 };
 /** Responses depend on the clock, which advances in steps of this size. */
 const CLOCK_STEP_MS = 60_000;
 /** Devices revalidate every time; a CDN may reuse a response for 30 s. */
@@ -24,14 +24,14 @@ const CONTENT_TYPES = {
 };
 
 interface CachedResponse {
-  body: Buffer;
+  body: Uint8Array;
   isCompressed: boolean;
   contentType: string;
   etag: string;
 }
 
 /** Must depend only on the URL, the database and `now`. */
-type BodyRenderer = (request: Request, now: Date) => Promise<string>;
+type BodyRenderer = (request: Request, now: Date) => Promise<string | Buffer>;
 
 export interface ResponseCache {
   /** Answers from the cache if possible. It can precede validation: only valid URLs are stored. */
@@ -39,26 +39,31 @@ export interface ResponseCache {
   createHandler(renderBody: BodyRenderer, format?: keyof typeof CONTENT_TYPES): RequestHandler;
 }
 
-async function encodeResponse(text: string, contentType: string): Promise<CachedResponse> {
-  const bytes = Buffer.from(text);
+async function encodeResponse(
+  content: string | Buffer,
+  contentType: string,
+): Promise<CachedResponse> {
+  const bytes = typeof content === 'string' ? Buffer.from(content) : content;
   const isCompressed = bytes.length >= MIN_COMPRESSED_BYTES;
-  const body = isCompressed ? await gzip(bytes, { level: GZIP_LEVEL }) : bytes;
+  const encodedBytes = isCompressed ? await gzip(bytes, GZIP_OPTIONS) : bytes;
+  // The result can be a view of a larger buffer, which the cache would keep alive uncounted.
+  const body = new Uint8Array(encodedBytes);
   const etag = `W/"${createHash('sha1').update(body).digest('base64url')}"`;
   return { body, isCompressed, contentType, etag };
 }
 
 async function sendResponse(request: Request, response: Response, cached: CachedResponse) {
-  response.setHeader('Content-Type', cached.contentType);
   response.setHeader('Cache-Control', CACHE_CONTROL);
   response.setHeader('Vary', 'Accept-Encoding');
   response.setHeader('ETag', cached.etag);
-  if (!cached.isCompressed) {
-    response.send(cached.body);
-  } else if (request.acceptsEncodings('gzip')) {
-    response.setHeader('Content-Encoding', 'gzip').send(cached.body);
-  } else {
-    response.send(await gunzip(cached.body));
+  if (request.fresh) return void response.status(304).end();
+
+  let { body } = cached;
+  if (cached.isCompressed) {
+    if (request.acceptsEncodings('gzip')) response.setHeader('Content-Encoding', 'gzip');
+    else body = await gunzip(body);
   }
+  response.setHeader('Content-Type', cached.contentType).end(body);
 }
 
 /** Keeps compressed GET responses in memory while the data version and clock step last. */

@@ -38,7 +38,12 @@ strong { font-weight: 600; }
 h1 + p { margin-top: 4px; }
 
 .hero { position: relative; aspect-ratio: 39 / 22; overflow: hidden; background: #0b0f14; }
-.hero > svg, .hero > img { position: absolute; width: 100%; height: 100%; object-fit: cover; }
+.hero > svg { position: absolute; width: 100%; height: 100%; }
+/* The overhang clips the icon and border that a browser draws for a failed image. */
+.hero > img {
+  position: absolute; inset: -20px; width: calc(100% + 40px); height: calc(100% + 40px);
+  object-fit: cover;
+}
 .brand, .credit { position: absolute; color: #fff; }
 .brand { top: 12px; left: 16px; font-weight: 700; letter-spacing: -.01em; }
 .brand, .credit { padding: 4px 12px; border-radius: 999px; background: rgba(0,0,0,.6); }

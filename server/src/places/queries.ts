@@ -60,15 +60,23 @@ export const selectPlacesByShortPrefix = defineStatement<[prefix: string], Place
     UNION ALL ${SCORED_NAMES} WHERE normalized_name = $1 AND NOT ${IS_MAJOR}`),
 );
 
-/** `words` are the first whole words of the name; `area` is a region's code or name prefix. */
+/**
+ * `words` are a whole name, or the first words of a major place's name. `area` is a region's code
+ * or name prefix. As a join, the planner would read all of `places`.
+ */
 export const selectPlacesInArea = defineStatement<
   [words: string, area: string, countryCodes: string[]],
   PlaceRow
 >(
   selectBestPlaces(`
-    ${SCORED_NAMES} JOIN places ON id = place_id
-    WHERE normalized_name >= $1 AND normalized_name < $1 || '!' AND (
-      country_code = ANY ($3) OR starts_with(normalized_region, $2) OR normalized_region_code = $2
+    SELECT * FROM (
+      ${SCORED_NAMES} WHERE normalized_name = $1
+      UNION ALL ${SCORED_NAMES} WHERE ${hasPrefix(`$1 || ' '`)} AND ${IS_MAJOR}
+    ) AS names
+    WHERE (
+      SELECT country_code = ANY ($3) OR starts_with(normalized_region, $2)
+        OR normalized_region_code = $2
+      FROM places WHERE id = place_id
     )`),
 );
 
