@@ -1,6 +1,6 @@
 import { defineConfig } from '@playwright/test';
 
-import type { DeviceOptions } from './e2e/support/test';
+import type { DeviceOptions } from './e2e/support/deviceOptions';
 
 /** Each variant is a project that writes to screenshots/<variant>/. */
 const SCREENSHOT_VARIANTS = {

@@ -53,6 +53,7 @@ export const filterStates: ScreenStates = {
   async 'calendar-range'({ app }) {
     await openFilters(app);
     await app.getRadio('dates.custom').click();
+    await app.waitForSheet();
     await app.getDay('2026-03-13').click();
     await app.getDay('2026-03-22').click();
     return app

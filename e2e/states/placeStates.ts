@@ -10,6 +10,7 @@ async function openPlaces(app: App, savedPlaces = [LONDON, MOENCHENGLADBACH, DUN
 async function openOptions(app: App): Promise<void> {
   await openPlaces(app);
   await app.press('places.options', { place: MOENCHENGLADBACH.label });
+  await app.waitForSheet();
 }
 
 export const placeStates: ScreenStates = {

@@ -1,5 +1,6 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
+import { waitUntilLayoutIsStable } from './appearance.js';
 import { LONDON } from './places.js';
 import { createStorageItems, type StoredState } from './storedState.js';
 import { ANY_TEXT, escapeRegExp, loadTranslations } from './translations.js';
@@ -122,9 +123,16 @@ export class App {
     await this.getTab(name).click();
   }
 
+  /** A press before a sheet has risen would make Playwright scroll the sheet's container. */
+  async waitForSheet(): Promise<void> {
+    await expect(this.dialog.getByRole('heading').first()).toBeInViewport();
+    await waitUntilLayoutIsStable(this.page);
+  }
+
   async expandList(): Promise<void> {
     // The sheet mounts below the screen, and ignores presses until it has been measured.
-    await expect(this.listHeader).toBeInViewport({ ratio: 1 });
+    await expect(this.listHeader).toBeInViewport();
+    await waitUntilLayoutIsStable(this.page);
     if ((await this.listHeader.getAttribute('aria-expanded')) === 'true') return;
     await this.listHeader.click();
     await expect(this.listHeader).toHaveAttribute('aria-expanded', 'true');

@@ -24,6 +24,11 @@ export class StadiumMap {
     await this.page.waitForFunction(
       () => window.floodlitMap?.loaded() && !window.floodlitMap.isMoving(),
     );
+    // `loaded` can be true a frame before the last tiles are requested or drawn.
+    await this.page.evaluate(async () => {
+      window.floodlitMap?.triggerRepaint();
+      await window.floodlitMap?.once('idle');
+    });
   }
 
   async listMarkers(): Promise<Marker[]> {

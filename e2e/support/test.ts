@@ -6,16 +6,12 @@ import { NOW } from '../environment/settings.js';
 import { importSchedule, readSchedule } from '../environment/testData.js';
 import { App } from './App.js';
 import { Device } from './Device.js';
+import type { DeviceOptions } from './deviceOptions.js';
 import { emulateFontScale } from './fontScale.js';
 import { Network } from './Network.js';
 import { StadiumMap } from './StadiumMap.js';
 
 export { expect };
-
-export interface DeviceOptions {
-  fontScale: number;
-  safeAreaInsets: { top: number; bottom: number };
-}
 
 export interface Drivers {
   app: App;

@@ -66,6 +66,7 @@ test('4. Custom range limit', async ({ app }) => {
   await app.launch();
   await app.press('filters.title');
   await app.getRadio('dates.custom').click();
+  await app.waitForSheet();
 
   await app.getDay('2026-03-12').click();
   await app.press('dates.nextMonth');

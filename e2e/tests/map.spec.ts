@@ -79,6 +79,18 @@ test.describe('with location permission', () => {
   });
 });
 
+test('the list is still expanded after returning from a match', async ({ page, app }) => {
+  await app.launch();
+  await app.openMatch('Arsenal');
+  await waitUntilLayoutIsStable(page);
+
+  await app.press('common.back');
+
+  await waitUntilLayoutIsStable(page);
+  await expect(app.listHeader).toHaveAttribute('aria-expanded', 'true');
+  await expect(app.getMatchRow('Chelsea')).toBeInViewport();
+});
+
 test('reconnecting loads the matches that needed a connection', async ({ app, device }) => {
   await app.launchWithMatches();
   await device.setAirplaneMode(true);
