@@ -22,7 +22,7 @@ const PREFIX_SCORE = `
   weight + CASE
     WHEN normalized_name = $1 THEN 0.7
     WHEN alternate_name IS NOT NULL THEN -1
-    WHEN starts_with(normalized_name, $1 || ' ') THEN 0.4
+    WHEN starts_with(normalized_name, (SELECT $1 || ' ')) THEN 0.4
     ELSE 0
   END`;
 
@@ -53,11 +53,15 @@ export const selectPlacesByPrefix = defineStatement<[prefix: string], PlaceRow>(
   selectBestPlaces(`${SCORED_NAMES} WHERE ${hasPrefix('$1')}`),
 );
 
-/** Lists a minor place only if `prefix` is its whole name. */
+/**
+ * Scores only the primary names of major places, the alternate names of cities of a million, and
+ * names equal to `prefix`. A short prefix matches thousands of others.
+ */
 export const selectPlacesByShortPrefix = defineStatement<[prefix: string], PlaceRow>(
   selectBestPlaces(`
     ${SCORED_NAMES} WHERE ${hasPrefix('$1')} AND ${IS_MAJOR}
-    UNION ALL ${SCORED_NAMES} WHERE normalized_name = $1 AND NOT ${IS_MAJOR}`),
+      AND (alternate_name IS NULL OR weight >= 5)
+    UNION ALL ${SCORED_NAMES} WHERE normalized_name = $1`),
 );
 
 /**
