@@ -93,12 +93,14 @@ export const mapStates: ScreenStates = {
   },
   async crash({ app }) {
     await app.launchWithMatches();
+    // From the next press on, so that no earlier render removes the button.
     await app.page.evaluate(() => {
-      Object.defineProperty(Intl.NumberFormat.prototype, 'format', {
-        get() {
-          throw new Error('Injected rendering failure');
-        },
-      });
+      function throwError(): never {
+        throw new Error('Injected rendering failure');
+      }
+      const breakNumberFormat = () =>
+        Object.defineProperty(Intl.NumberFormat.prototype, 'format', { get: throwError });
+      window.addEventListener('click', breakNumberFormat, { capture: true, once: true });
     });
     await app.press('filters.title');
     return app.getText('errors.crashTitle');
