@@ -1,11 +1,14 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { spacing } from '../../config/theme';
 import { createThemedStyles } from '../../context/ThemeContext';
 import { AppText } from './AppText';
 import { HighlightedText } from './HighlightedText';
 import { Icon, type IconName } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
+
+/** With larger text, a long name needs the icon's room. */
+const MIN_WIDTH_FOR_ICON = 260;
 
 interface ListRowProps extends Partial<Omit<TouchableProps, 'children' | 'style'>> {
   title: string;
@@ -36,13 +39,14 @@ export function ListRow({
   ...touchableProps
 }: ListRowProps) {
   const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
   const hasChevron = touchableProps.onPress && !actions && trailing === undefined;
   const contentStyle = [styles.content, actions ? styles.contentBeforeActions : null];
 
   const content = (
     <>
       {leading}
-      {icon && (
+      {icon && width / fontScale >= MIN_WIDTH_FOR_ICON && (
         <View style={styles.iconTile}>
           <Icon name={icon} size={19} color={isDestructive ? 'error' : 'textSecondary'} />
         </View>

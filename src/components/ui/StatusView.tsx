@@ -1,12 +1,14 @@
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { radii, spacing } from '../../config/theme';
 import { createThemedStyles } from '../../context/ThemeContext';
 import { getFailureKind } from '../../services/api/fixturesApi';
 import { AppText } from './AppText';
 import { Button, ButtonRow } from './Button';
 import { Icon, type IconName } from './Icon';
+
+const MIN_HEIGHT_FOR_COMPACT_ICON = 700;
 
 interface StatusViewProps {
   icon?: IconName;
@@ -28,9 +30,11 @@ export function StatusView({
   children,
 }: PropsWithChildren<StatusViewProps>) {
   const styles = useStyles();
+  const { height, fontScale } = useWindowDimensions();
+  const hasRoomForIcon = !isCompact || height / fontScale >= MIN_HEIGHT_FOR_COMPACT_ICON;
   return (
     <View style={isCompact ? styles.compactContainer : styles.container}>
-      {icon && (
+      {icon && hasRoomForIcon && (
         <View style={[styles.iconCircle, isCompact && styles.compactIconCircle]}>
           {' '}
           <Icon name={icon} size={isCompact ? 22 : 30} />
@@ -99,6 +103,6 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.muted,
   },
   compactIconCircle: { width: 44, height: 44, marginBottom: 0 },
-  message: { maxWidth: 320 },
-  actions: { marginTop: spacing.sm, minWidth: 180, maxWidth: '100%' },
+  message: { maxWidth: 300 },
+  actions: { marginTop: spacing.sm, minWidth: 220, maxWidth: '100%' },
 }));

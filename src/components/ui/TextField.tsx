@@ -16,7 +16,7 @@ interface TextFieldProps extends TextInputProps {
   isInvalid?: boolean;
 }
 
-export function TextField({ icon, isBusy, isInvalid, ...inputProps }: TextFieldProps) {
+export function TextField({ icon, isBusy, isInvalid, onFocus, ...inputProps }: TextFieldProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors, scheme } = useTheme();
@@ -35,7 +35,10 @@ export function TextField({ icon, isBusy, isInvalid, ...inputProps }: TextFieldP
         maxFontSizeMultiplier={2}
         placeholderTextColor={colors.textSecondary}
         cursorColor={colors.primary}
-        onFocus={() => setIsFocused(true)}
+        onFocus={(event) => {
+          setIsFocused(true);
+          onFocus?.(event);
+        }}
         onBlur={() => setIsFocused(false)}
         style={styles.input}
         {...inputProps}

@@ -1,4 +1,4 @@
-import { useMemo, useState, type PropsWithChildren } from 'react';
+import { useMemo, useRef, useState, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, SectionList, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/ui/AppText';
@@ -19,6 +19,7 @@ import {
   groupByName,
   isTicked,
   setTicked,
+  type CompetitionGroup,
   type TickedIds,
 } from '../../domain/competitions';
 import type { FilterState } from '../../domain/filter';
@@ -66,6 +67,8 @@ export function CompetitionPicker({
   const { getAssociationName } = useFormatter();
   const { competitions, isOffline, query } = useOfferedCompetitions();
   const [searchText, setSearchText] = useState('');
+  const [sectionsHeight, setSectionsHeight] = useState(0);
+  const listRef = useRef<SectionList<Competition, CompetitionGroup>>(null);
 
   const groups = useMemo(() => {
     const hits = competitions.filter((competition) =>
@@ -81,11 +84,16 @@ export function CompetitionPicker({
     onTickedIdsChange(setTicked(tickedIds, group, !areAllTicked(group), competitions));
   }
 
+  /** Keeps the search results above the keyboard. */
+  function scrollToCompetitions(): void {
+    listRef.current?.getScrollResponder()?.scrollTo({ y: sectionsHeight });
+  }
+
   function renderGroupToggle(group: Competition[], groupName: string) {
     const isComplete = areAllTicked(group);
     return (
       <TextButton
-        label={t(isComplete ? 'common.clear' : 'filters.selectAll')}
+        label={t(isComplete ? 'filters.clearSelection' : 'filters.selectAll')}
         accessibilityLabel={t(isComplete ? 'filters.clearGroup' : 'filters.selectGroup', {
           group: groupName,
         })}
@@ -107,6 +115,7 @@ export function CompetitionPicker({
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.container}>
       <SectionList
+        ref={listRef}
         sections={groups}
         keyExtractor={(competition) => competition.id}
         contentContainerStyle={useContentStyle({ isAboveBar: true })}
@@ -116,7 +125,12 @@ export function CompetitionPicker({
         windowSize={7}
         ListHeaderComponent={
           <View style={styles.header}>
-            {children}
+            <View
+              style={styles.sections}
+              onLayout={({ nativeEvent }) => setSectionsHeight(nativeEvent.layout.height)}
+            >
+              {children}
+            </View>
             <Section
               title={t('filters.competitions')}
               action={
@@ -141,6 +155,7 @@ export function CompetitionPicker({
               placeholder={t('filters.searchCompetitions')}
               value={searchText}
               onChangeText={setSearchText}
+              onFocus={scrollToCompetitions}
             />
             {isOffline && competitions.length > 0 && (
               <OfflineNotice message={t('filters.offline')} />
@@ -175,6 +190,7 @@ export function CompetitionPicker({
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
+  sections: { gap: 10 },
   header: { gap: 10, paddingBottom: spacing.sm },
   groupHeader: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   groupTitle: { flexShrink: 1 },

@@ -45,7 +45,7 @@ export function KickoffCard({ fixture, status }: { fixture: Fixture; status: Dis
             accessible
             style={[styles.clock, index > 0 && styles.secondClock]}
           >
-            <AppText variant="caption" color="textSecondary" isCentered>
+            <AppText variant="caption" color="textSecondary" isCentered maxFontSizeMultiplier={1.3}>
               {label}
             </AppText>
             <AppText
@@ -60,7 +60,12 @@ export function KickoffCard({ fixture, status }: { fixture: Fixture; status: Dis
                 ? formatTime(dateTime)
                 : formatDate(dateTime.date, 'weekdayDayMonth')}
             </AppText>
-            <AppText variant="footnote" color="textSecondary" isCentered>
+            <AppText
+              variant="footnote"
+              color="textSecondary"
+              isCentered
+              maxFontSizeMultiplier={1.3}
+            >
               {joinDetails(
                 match.hasKickoffTime && formatDate(dateTime.date, 'weekdayDayMonth'),
                 city,

@@ -26,7 +26,7 @@ export function PlacesScreen() {
     <Screen>
       <ScreenHeader title={t('places.title')} />
       {places.length === 0 ? (
-        <StatusView icon="star-outline" message={t('places.empty')}>
+        <StatusView icon="star-outline" title={t('places.emptyTitle')} message={t('places.empty')}>
           <Button
             label={t('firstLaunch.searchPlace')}
             icon="search"
