@@ -105,7 +105,7 @@ test('an offline relaunch keeps the trip and its verdicts without the snapshot',
   await app.openTab('Settings');
   await app.getRow('Clear offline data').click();
   await app.press('common.clear');
-  await expect(app.getText('settings.offlineCleared')).toBeVisible();
+  await expect(app.getText('settings.offlineEmpty')).toBeVisible();
 
   await app.relaunch();
   await app.openTab('Trip');
