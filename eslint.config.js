@@ -66,6 +66,11 @@ module.exports = defineConfig([
           selector: 'Literal[value=/^(#[0-9a-f]{3,8}|rgba?\\(.*)$/i]',
           message: 'Colours belong in src/config.',
         },
+        {
+          selector:
+            'JSXElement[openingElement.name.name!="AppText"] > JSXExpressionContainer > Literal',
+          message: 'A string outside AppText crashes on a phone.',
+        },
       ],
     },
   },

@@ -13,7 +13,10 @@ const { platformDependencies } =
     ? require<typeof import('./browserDependencies')>('./browserDependencies')
     : require<typeof import('./phoneDependencies')>('./phoneDependencies');
 
-const dependencies: Dependencies = createDependencies(platformDependencies);
+const dependencies: Dependencies = {
+  ...createDependencies(platformDependencies),
+  ...platformDependencies,
+};
 
 registerApp(
   process.env.EXPO_PUBLIC_TELEMETRY === 'server'

@@ -36,7 +36,6 @@ export function StatusView({
     <View style={isCompact ? styles.compactContainer : styles.container}>
       {icon && hasRoomForIcon && (
         <View style={[styles.iconCircle, isCompact && styles.compactIconCircle]}>
-          {' '}
           <Icon name={icon} size={isCompact ? 22 : 30} />
         </View>
       )}

@@ -121,7 +121,6 @@ export function CompetitionPicker({
         contentContainerStyle={useContentStyle({ isAboveBar: true })}
         stickySectionHeadersEnabled={false}
         keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
         windowSize={7}
         ListHeaderComponent={
           <View style={styles.header}>
