@@ -52,8 +52,12 @@ await runCommand(async () => {
       const fileOptions = { ...options, competitionId, file, sourceName, dateOrder };
       const report = await importFixtureFile(pool, fileOptions);
       console.log(formatReport(report, isDryRun));
-      const hasUnusedOverride = report.seasons.some((season) => season.unusedOverrides.length > 0);
-      if (report.error !== null || hasUnusedOverride) process.exitCode = 1;
+      if (report.error === null && report.competition.sourcePatterns.length > 0) {
+        console.log(
+          `Note: the daily import replaces this season whenever ${report.competition.sourceName} has it. To keep the file in force, make it the source in competitions.csv`,
+        );
+      }
+      if (report.error !== null || report.warnings.length > 0) process.exitCode = 1;
     } else {
       const printedErrors = new Set<string | null>();
       const summary = await importConfiguredSources(pool, {
@@ -70,7 +74,7 @@ await runCommand(async () => {
         },
       });
       console.log(formatSummary(summary));
-      if (summary.failed.length > 0 || summary.unusedOverrideCount > 0) process.exitCode = 1;
+      if (summary.failed.length > 0 || summary.warningCount > 0) process.exitCode = 1;
     }
     if (isDryRun) console.log('Dry run: nothing was written');
   });

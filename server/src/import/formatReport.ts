@@ -1,5 +1,4 @@
 import { DateTime } from 'luxon';
-import { OVERRIDES_FILE_NAME } from './config/overrides.js';
 import { groupBy } from './groupBy.js';
 import type { CompetitionReport } from './importCompetition.js';
 import type { ImportSummary } from './importFixtures.js';
@@ -53,9 +52,9 @@ function formatOmissions(matches: ResolvedMatch[], maxListedCount: number): stri
   ]);
 }
 
-/** Returns one summary line and its indented details. `isDetailed` lists every change. */
+/** Returns one summary line and its indented details. `isDetailed` lists every change, not only removals. */
 export function formatReport(report: CompetitionReport, isDetailed: boolean): string {
-  const { competition, error, seasons, changes, upcomingCount } = report;
+  const { competition, error, seasons, changes, upcomingCount, warnings } = report;
   const matches = seasons.flatMap((season) => season.matches);
   const locatedCount = matches.filter((match) => match.stadium).length;
   const seasonNames = seasons.map(({ season }) => formatSeason(competition, season)).join(' and ');
@@ -63,16 +62,12 @@ export function formatReport(report: CompetitionReport, isDetailed: boolean): st
     seasons.length === 0
       ? 'no season published'
       : `${seasonNames}: ${locatedCount} of ${matches.length} located, ${upcomingCount} upcoming; ${formatChangeCounts(changes)}`;
+  const publishedRemovals = changes.filter(({ kind }) => kind === 'removed' && error === null);
   const details = [
-    ...(isDetailed ? changes.map(formatChange) : []),
+    ...(isDetailed ? changes : publishedRemovals).map(formatChange),
     ...seasons.flatMap((season) => season.unresolvedNames.map(formatUnresolvedName)),
     ...formatOmissions(matches, isDetailed ? Infinity : MAX_LISTED_OMISSION_COUNT),
-    ...seasons.flatMap((season) =>
-      season.unusedOverrides.map(
-        ({ lineNumber, homeTeam, awayTeam }) =>
-          `${OVERRIDES_FILE_NAME}: line ${lineNumber}: the source has no match ${homeTeam} v ${awayTeam}`,
-      ),
-    ),
+    ...warnings.map((warning) => `WARNING: ${warning}`),
   ];
   const headline = error === null ? result : `FAILED, nothing changed: ${error}`;
   return [`${competition.id} (${competition.name}) ${headline}`, ...details].join('\n    ');

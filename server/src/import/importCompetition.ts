@@ -2,17 +2,20 @@ import type { Queryable } from '../db/pool.js';
 import type { Competition } from './config/competitions.js';
 import type { MatchOverride } from './config/overrides.js';
 import { InputError } from './InputError.js';
+import { deleteSampleMatches } from './publish/deleteSampleMatches.js';
 import { diffSeason, type MatchChange } from './publish/diffSeason.js';
 import { isUpcoming, selectMatches, type MatchRow } from './publish/matchRow.js';
 import { publishCompetition, recordEmptyCheck } from './publish/publishCompetition.js';
 import { resolveSeason, type ResolvedSeason, type Resolvers } from './resolve/resolveMatches.js';
 import { formatSeason } from './sources/seasons.js';
 import type { SourceFixtures } from './sources/sourceReader.js';
+import { describeUnresolvedRemovals, describeUnusedOverrides } from './warnings.js';
 
 export interface ImportContext {
   now: Date;
   isDryRun: boolean;
   allowsRemovals: boolean;
+  competitions: Competition[];
   resolvers: Resolvers;
   overrides: MatchOverride[];
 }
@@ -25,6 +28,8 @@ export interface CompetitionReport {
   seasons: ResolvedSeason[];
   changes: MatchChange[];
   upcomingCount: number;
+  /** Faults that did not prevent the import, but that the operator must correct. */
+  warnings: string[];
 }
 
 const MAX_DROPPED_SHARE = 0.2;
@@ -34,7 +39,7 @@ export function createEmptyReport(
   error: string | null,
 ): CompetitionReport {
   const outcome = error === null ? 'not published' : 'failed';
-  return { competition, outcome, error, seasons: [], changes: [], upcomingCount: 0 };
+  return { competition, outcome, error, seasons: [], changes: [], upcomingCount: 0, warnings: [] };
 }
 
 /** A missing file is an unpublished season, unless this source has supplied matches for it. */
@@ -69,7 +74,7 @@ export async function importCompetition(
   client: Queryable,
   competition: Competition,
   fixtures: SourceFixtures,
-  { now, isDryRun, allowsRemovals, resolvers, overrides }: ImportContext,
+  { now, isDryRun, allowsRemovals, competitions, resolvers, overrides }: ImportContext,
 ): Promise<CompetitionReport> {
   const storedRows = await selectMatches(client, competition.id);
   const upcomingRows = storedRows.filter((row) => isUpcoming(row, now));
@@ -82,8 +87,11 @@ export async function importCompetition(
   }
   if (fixtures.seasons.length === 0) return createEmptyReport(competition, null);
 
+  const competitionOverrides = overrides.filter(
+    (override) => override.competitionId === competition.id,
+  );
   const seasons = fixtures.seasons.map((season) =>
-    resolveSeason(competition, season, resolvers, overrides),
+    resolveSeason(competition, season, resolvers, competitionOverrides),
   );
   const diffs = seasons.map((season) => diffSeason(competition, season, storedRows));
   const changes = diffs.flatMap((diff) => diff.changes);
@@ -96,10 +104,15 @@ export async function importCompetition(
     : describeExcessiveDrop(droppedRows.length, upcomingRows.length);
 
   if (error === null && !isDryRun) {
+    if (rows.length > 0) await deleteSampleMatches(client, competitions);
     const { sourceName } = fixtures;
     await publishCompetition(client, { competition, sourceName, seasons, changes, rows }, now);
   }
   const upcomingCount = rows.filter((row) => isUpcoming(row, now)).length;
   const outcome = error === null ? 'imported' : 'failed';
-  return { competition, outcome, error, seasons, changes, upcomingCount };
+  const warnings = [
+    ...describeUnusedOverrides(competition, competitionOverrides, seasons, storedRows),
+    ...(error === null ? describeUnresolvedRemovals(seasons, changes, now) : []),
+  ];
+  return { competition, outcome, error, seasons, changes, upcomingCount, warnings };
 }

@@ -14,6 +14,7 @@ import {
 import { InputError } from './InputError.js';
 import type { DateOrder } from './parsers/kickoffCells.js';
 import { parseFixtures, type SourceFile } from './parsers/parseFixtures.js';
+import { selectUnfinishedSeasons } from './publish/matchRow.js';
 import { createResolvers } from './resolve/resolveMatches.js';
 import { inferSeason } from './sources/seasons.js';
 import {
@@ -22,7 +23,7 @@ import {
   type SourceFixtures,
 } from './sources/sourceReader.js';
 
-export const OPERATOR_SOURCE_NAME = 'Operator file';
+const OPERATOR_SOURCE_NAME = 'Operator file';
 
 export interface ImportOptions extends ImportSessionOptions {
   now: Date;
@@ -54,16 +55,16 @@ export interface ImportSummary {
   failed: string[];
   upcomingCount: number;
   changeCount: number;
-  unusedOverrideCount: number;
+  warningCount: number;
 }
 
 function addToSummary(summary: ImportSummary, report: CompetitionReport): void {
-  const { competition, outcome, seasons, changes, upcomingCount } = report;
+  const { competition, outcome, changes, upcomingCount, warnings } = report;
   summary[outcome === 'not published' ? 'notPublished' : outcome].push(competition.id);
   if (outcome !== 'imported') return;
   summary.upcomingCount += upcomingCount;
   summary.changeCount += changes.length;
-  summary.unusedOverrideCount += seasons.flatMap((season) => season.unusedOverrides).length;
+  summary.warningCount += warnings.length;
 }
 
 async function runImport(
@@ -83,14 +84,14 @@ async function runImport(
       if (await writeProjectCatalog(client, dataDirectory)) options.onProgress?.('Catalog loaded');
       return createResolvers(await selectCatalog(client), aliases);
     });
-    const context = { now, isDryRun, allowsRemovals, resolvers, overrides };
+    const context = { now, isDryRun, allowsRemovals, competitions, resolvers, overrides };
     const summary: ImportSummary = {
       imported: [],
       notPublished: [],
       failed: [],
       upcomingCount: 0,
       changeCount: 0,
-      unusedOverrideCount: 0,
+      warningCount: 0,
     };
 
     for (const competition of selected) {
@@ -126,8 +127,12 @@ export async function importConfiguredSources(
 ): Promise<ImportSummary> {
   const dataDirectory = options.dataDirectory ?? DEFAULT_DATA_DIRECTORY;
   const readFile = createSourceReader(dataDirectory, options.mirrorDirectory);
+  const unfinishedSeasons = await selectUnfinishedSeasons(pool, options.now);
   return runImport(pool, options, (competition) =>
-    readConfiguredFixtures(competition, readFile, options),
+    readConfiguredFixtures(competition, readFile, {
+      ...options,
+      unfinishedSeason: unfinishedSeasons.get(competition.id),
+    }),
   );
 }
 

@@ -92,6 +92,15 @@ describe('import:fixtures', () => {
     });
   });
 
+  it('says that the daily import can replace a file', async () => {
+    const text = buildSeason('Feb 6  Arsenal v Chelsea');
+
+    expect(await spawnCommand('importFixtures', FILE_ARGUMENTS, text).result).toMatchObject({
+      stdout: expect.stringContaining('replaces this season whenever openfootball has it'),
+      exitCode: 0,
+    });
+  });
+
   it('leaves the previous data whole, and the lock free, when killed midway', async () => {
     const options = { competitionId: 'eng1', dataDirectory: DEFAULT_DATA_DIRECTORY };
     const newText = buildSeason('Feb 7  Arsenal v Chelsea', 'Feb 14  Chelsea v Arsenal');

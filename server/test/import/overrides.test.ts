@@ -92,3 +92,11 @@ it('reports an override that fits no match', async () => {
 
   expect(output).toContain('line 2: the source has no match South v North');
 });
+
+it('reports an override for a later season that does not exist', async () => {
+  writeOverride('league,2027,North,South,,,,cancelled');
+
+  const { warnings } = await importText(PLACEHOLDER_ROUND);
+
+  expect(warnings).toEqual([expect.stringContaining('no match North v South in season 2027-28')]);
+});

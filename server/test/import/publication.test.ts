@@ -60,6 +60,36 @@ describe('match ids', () => {
     expect(await selectMatches()).toMatchObject([{ id, away_club_id: 'south' }]);
   });
 
+  it('keeps the id when the opponent is renamed and the match moves', async () => {
+    await importText(buildSeason('▪ Round 5', 'Mar 6  North v South'));
+    await importText(buildSeason('▪ Round 5', 'Mar 7  North v Sponsor South'));
+
+    expect(await selectIds()).toEqual(['league-2026-27-north-south']);
+  });
+
+  it('keeps the id when the round is renamed and the match moves', async () => {
+    await importText(buildSeason('▪ Round 5', 'Mar 6  North v South'));
+    await importText(buildSeason('▪ Play-offs', 'Apr 7  North v South'));
+
+    expect(await selectIds()).toEqual(['league-2026-27-north-south']);
+  });
+
+  it('keeps the id, at the other ground, when home and away are swapped', async () => {
+    await importText(buildSeason('▪ Round 5', 'Mar 6  North v South'));
+    await importText(buildSeason('▪ Round 5', 'Mar 7  South v North'));
+
+    expect(await selectMatches()).toMatchObject([
+      { id: 'league-2026-27-north-south', home_club_id: 'south', stadium_id: 'south-road' },
+    ]);
+  });
+
+  it('gives the return match of another round its own id', async () => {
+    await importText(buildSeason('▪ Round 5', 'Jan 2  North v South'));
+    await importText(buildSeason('▪ Round 24', 'Mar 6  South v North'));
+
+    expect(await selectIds()).toEqual(['league-2026-27-south-north']);
+  });
+
   it('keeps both seasons of a pairing', async () => {
     await importText(buildSeason('Mar 6  North v South'));
     await importText('Aug 14 2027  North v South');
@@ -115,6 +145,24 @@ describe('changes', () => {
     },
   );
 
+  it('lists a removed match outside a dry run', async () => {
+    await importText(buildSeason(...FIVE_MATCHES));
+
+    const report = await importText(buildSeason(...FIVE_MATCHES.slice(0, 4)));
+
+    expect(formatReport(report, false)).toContain('removed   west v south: 2027-03-06 15:00');
+  });
+
+  it('warns when a renamed home club removes an upcoming match', async () => {
+    await importText(buildSeason(...FIVE_MATCHES));
+
+    const report = await importText(
+      buildSeason('Feb 6 15:00  Sponsor North v South', ...FIVE_MATCHES.slice(1)),
+    );
+
+    expect(report.warnings).toEqual([expect.stringContaining('1 upcoming matches removed')]);
+  });
+
   it('prints the diff of a dry run', async () => {
     await importText(buildSeason(...FIVE_MATCHES));
     const text = buildSeason(
@@ -151,6 +199,17 @@ describe('changes', () => {
 
     expect(await selectIds()).toEqual(['league-2026-27-north-south']);
     expect(await selectRows('SELECT FROM competitions WHERE is_sample')).toEqual([]);
+  });
+
+  it('restores the source name of a competition that had only samples', async () => {
+    await loadCatalog(pool, getDataDirectory());
+    await pool.query("UPDATE competitions SET is_sample = true, source_name = 'Sample fixtures'");
+
+    await importText(buildSeason('Feb 6 15:00  North v South'));
+
+    expect(await selectRows("SELECT source_name FROM competitions WHERE id = 'spain'")).toEqual([
+      { source_name: 'Test source' },
+    ]);
   });
 });
 

@@ -39,6 +39,29 @@ describe('configured sources', () => {
     expect(await selectMatches()).toMatchObject([{ season: 2026 }, { season: 2027 }]);
   });
 
+  it.each(['Jul 3 2027 15:00  North v South', 'Jun 5 2027 15:00  North v South  [postponed]'])(
+    'reads the previous season after the rollover for "%s"',
+    async (line) => {
+      writeDataFile('league-2026-27.txt', line);
+      await importSources();
+      writeDataFile('league-2026-27.txt', 'Jul 4 2027 17:00  North v South');
+
+      await importSources({ now: new Date('2027-07-01T04:00Z') });
+
+      expect(await selectMatches()).toMatchObject([{ kickoff_utc: new Date('2027-07-04T16:00Z') }]);
+    },
+  );
+
+  it('stops reading a season whose last match is months old', async () => {
+    writeDataFile('league-2026-27.txt', SEASON_TEXT);
+    await importSources();
+
+    expect(await importSources({ now: new Date('2027-07-01T04:00Z') })).toMatchObject({
+      imported: [],
+      failed: [],
+    });
+  });
+
   it('fails when the file of a running season disappears', async () => {
     writeDataFile('league-2026-27.txt', SEASON_TEXT);
     await importSources();

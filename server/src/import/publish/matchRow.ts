@@ -30,3 +30,21 @@ export async function selectMatches(client: Queryable, competitionId: string): P
   );
   return rows;
 }
+
+/** How long after its date a match without a result can still be rearranged. */
+const REARRANGEMENT_PERIOD_DAYS = 60;
+
+/** Returns, by competition id, the oldest season that has a match still to be played. */
+export async function selectUnfinishedSeasons(
+  client: Queryable,
+  now: Date,
+): Promise<Map<string, number>> {
+  const { rows } = await client.query<{ competition_id: string; season: number }>(
+    `SELECT competition_id, min(season) AS season FROM matches
+     WHERE status IN ('scheduled', 'postponed') AND season IS NOT NULL
+       AND kickoff_utc >= $1::timestamptz - make_interval(days => $2)
+     GROUP BY competition_id`,
+    [now, REARRANGEMENT_PERIOD_DAYS],
+  );
+  return new Map(rows.map((row) => [row.competition_id, row.season]));
+}

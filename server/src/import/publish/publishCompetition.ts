@@ -16,17 +16,6 @@ export interface Publication {
   rows: MatchRow[];
 }
 
-async function deleteSampleMatches(client: Queryable): Promise<void> {
-  const { rows } = await client.query<{ id: string }>(
-    'SELECT id FROM competitions WHERE is_sample',
-  );
-  if (rows.length === 0) return;
-  const ids = [rows.map(({ id }) => id)];
-  await client.query('DELETE FROM matches WHERE competition_id = ANY($1)', ids);
-  await client.query('UPDATE clubs SET league_id = NULL WHERE league_id = ANY($1)', ids);
-  await client.query('UPDATE competitions SET is_sample = false WHERE id = ANY($1)', ids);
-}
-
 async function writeChanges(client: Queryable, { seasons, changes }: Publication, now: Date) {
   const changedRows = changes.flatMap(({ after }) => (after ? { ...after, updated_at: now } : []));
   const clubIds = new Set(changedRows.flatMap((row) => [row.home_club_id, row.away_club_id]));
@@ -90,7 +79,6 @@ async function updateSourceState(client: Queryable, publication: Publication, no
 
 /** Writes one competition. The caller provides the transaction. */
 export async function publishCompetition(client: Queryable, publication: Publication, now: Date) {
-  if (publication.rows.length > 0) await deleteSampleMatches(client);
   await writeChanges(client, publication, now);
   await updateClubLeagues(client, publication);
   await updateSourceState(client, publication, now);

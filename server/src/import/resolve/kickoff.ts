@@ -1,6 +1,5 @@
 import { DateTime } from 'luxon';
 import type { MatchOverride } from '../config/overrides.js';
-import { groupBy } from '../groupBy.js';
 import { formatDate, getSourceKickoff, type SourceMatch } from '../sourceMatch.js';
 
 export interface Kickoff {
@@ -8,17 +7,6 @@ export interface Kickoff {
   kickoff_confirmed: boolean;
   has_kickoff_time: boolean;
   stadium_utc_offset_minutes: number;
-}
-
-/** Returns the matches of rounds in which every match has one date and time: a placeholder. */
-export function findPlaceholderMatches(matches: SourceMatch[]): Set<SourceMatch> {
-  const datedMatches = matches.filter((match) => match.localDate !== null);
-  const rounds = [...groupBy(datedMatches, (match) => match.round ?? []).values()];
-  const placeholderRounds = rounds.filter((round) => {
-    const kickoffs = new Set(round.map((match) => `${match.localDate} ${match.localTime}`));
-    return round.length > 1 && kickoffs.size === 1;
-  });
-  return new Set(placeholderRounds.flat());
 }
 
 function createKickoff(stadiumTime: DateTime, hasTime: boolean, isConfirmed: boolean): Kickoff {

@@ -8,7 +8,8 @@ import type { MatchStatus, SourceMatch } from '../sourceMatch.js';
 import type { SeasonFixtures } from '../sources/sourceReader.js';
 import type { UnresolvedName } from './closestNames.js';
 import { createClubResolver, type ClubResolution, type ClubResolver } from './clubResolver.js';
-import { calculateKickoff, findPlaceholderMatches, type Kickoff } from './kickoff.js';
+import { calculateKickoff, type Kickoff } from './kickoff.js';
+import { findPlaceholderMatches } from './placeholders.js';
 import { isNeutralRound, normalizeRoundName } from './roundName.js';
 import { createVenueResolver, type VenueResolver } from './venueResolver.js';
 
@@ -37,7 +38,7 @@ export interface ResolvedSeason {
   season: number;
   matches: ResolvedMatch[];
   unresolvedNames: UnresolvedName[];
-  unusedOverrides: MatchOverride[];
+  appliedOverrides: MatchOverride[];
 }
 
 /** `Winner Match 49`, `Runner-up Group C`, `A1`, `W73`. */
@@ -114,7 +115,7 @@ export function resolveSeason(
   competition: Competition,
   { season, matches: sourceMatches }: SeasonFixtures,
   resolvers: Resolvers,
-  allOverrides: MatchOverride[],
+  competitionOverrides: MatchOverride[],
 ): ResolvedSeason {
   const resolutions = new Map<string, ClubResolution>();
   function findClub(teamName: string): ClubRow {
@@ -133,9 +134,7 @@ export function resolveSeason(
     if (unresolvedName && !isUndecidedTeam(club)) unresolvedNames.set(teamName, unresolvedName);
   }
 
-  const overrides = allOverrides.filter(
-    (override) => override.competitionId === competition.id && override.season === season,
-  );
+  const overrides = competitionOverrides.filter((override) => override.season === season);
   const overridesByPairing = assignOverrides(pairings, overrides, competition, findClub);
   const placeholderMatches = findPlaceholderMatches(sourceMatches);
 
@@ -160,11 +159,10 @@ export function resolveSeason(
     return { ...pairing, status, stadium: location, kickoff, omissionReason };
   });
 
-  const usedOverrides = new Set(overridesByPairing.values());
   return {
     season,
     matches,
     unresolvedNames: [...unresolvedNames.values()],
-    unusedOverrides: overrides.filter((override) => !usedOverrides.has(override)),
+    appliedOverrides: [...overridesByPairing.values()],
   };
 }

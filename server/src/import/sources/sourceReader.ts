@@ -79,11 +79,18 @@ async function readSeason(competition: Competition, season: number, readFile: So
   return files.flatMap((file) => parseFixtures(file, competition.csvLayout));
 }
 
-/** Reads the current and the next season or, with `isLatestOnly`, the newest that exists. */
+interface SeasonSelection {
+  now: Date;
+  isLatestOnly?: boolean;
+  /** The oldest season with a match still to be played, which can precede the current one. */
+  unfinishedSeason?: number;
+}
+
+/** Reads the unfinished, the current and the next season or, with `isLatestOnly`, the newest that exists. */
 export async function readConfiguredFixtures(
   competition: Competition,
   readFile: SourceReader,
-  { now, isLatestOnly = false }: { now: Date; isLatestOnly?: boolean },
+  { now, isLatestOnly = false, unfinishedSeason = Infinity }: SeasonSelection,
 ): Promise<SourceFixtures> {
   const fixtures: SourceFixtures = {
     sourceName: competition.sourceName,
@@ -95,7 +102,10 @@ export async function readConfiguredFixtures(
   const currentSeason = getSeasonOfDate(competition, now.toISOString());
   const hasSeasonToken = competition.sourcePatterns.some((pattern) => pattern.includes('season}'));
   const newestSeason = hasSeasonToken ? currentSeason + 1 : currentSeason;
-  const oldestSeason = currentSeason - (hasSeasonToken && isLatestOnly ? MAX_SEASON_AGE : 0);
+  const oldestWithToken = isLatestOnly
+    ? currentSeason - MAX_SEASON_AGE
+    : Math.min(currentSeason, unfinishedSeason);
+  const oldestSeason = hasSeasonToken ? oldestWithToken : currentSeason;
   for (let season = newestSeason; season >= oldestSeason; season -= 1) {
     const matches = await readSeason(competition, season, readFile);
     if (matches === null) {
