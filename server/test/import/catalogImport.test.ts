@@ -1,11 +1,17 @@
 import { describe, expect, it } from 'vitest';
 import { importCatalog } from '../../src/import/catalog/importCatalog.js';
 import { createPhotoUrls } from '../../src/import/catalog/photo.js';
-import { loadCatalog } from '../../src/import/catalog/storedCatalog.js';
 import { buildSeason, DATA_FILES, setUpImport } from './support.js';
 
-const { pool, importText, selectMatches, selectRows, writeDataFile, getDataDirectory } =
-  setUpImport({ withGazetteer: true });
+const {
+  pool,
+  loadCatalog,
+  importText,
+  selectMatches,
+  selectRows,
+  writeDataFile,
+  getDataDirectory,
+} = setUpImport({ withGazetteer: true });
 
 const NORTH_ROW = {
   club_wikidata_id: 'Q11',
@@ -85,7 +91,7 @@ describe('filling known rows', () => {
     await importRows([NORTH_ROW]);
     writeDataFile('stadiums.csv', DATA_FILES['stadiums.csv'].replace('North Park', 'New Name'));
 
-    await loadCatalog(pool, getDataDirectory());
+    await loadCatalog();
 
     expect(await selectStadium('north-park')).toMatchObject({
       name: 'New Name',

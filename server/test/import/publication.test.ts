@@ -1,10 +1,8 @@
 import { describe, expect, it } from 'vitest';
-import { loadCatalog } from '../../src/import/catalog/storedCatalog.js';
 import { formatReport } from '../../src/import/formatReport.js';
 import { buildSeason, DATA_FILES, NOW, setUpImport } from './support.js';
 
-const { pool, importText, selectMatches, selectRows, writeDataFile, getDataDirectory } =
-  setUpImport();
+const { pool, loadCatalog, importText, selectMatches, selectRows, writeDataFile } = setUpImport();
 
 const LATER = new Date('2027-01-11T12:00:00Z');
 const FIVE_MATCHES = [
@@ -202,7 +200,7 @@ describe('changes', () => {
   });
 
   it('restores the source name of a competition that had only samples', async () => {
-    await loadCatalog(pool, getDataDirectory());
+    await loadCatalog();
     await pool.query("UPDATE competitions SET is_sample = true, source_name = 'Sample fixtures'");
 
     await importText(buildSeason('Feb 6 15:00  North v South'));
@@ -241,9 +239,9 @@ describe('derived columns', () => {
 
 describe('the project catalog', () => {
   it('is not written again while unchanged', async () => {
-    await loadCatalog(pool, getDataDirectory());
+    await loadCatalog();
 
-    expect(await loadCatalog(pool, getDataDirectory())).toBe(false);
+    expect(await loadCatalog()).toBe(false);
   });
 
   it("moves a club's matches with its home ground", async () => {
@@ -263,6 +261,6 @@ describe('the project catalog', () => {
   ] as const)('refuses %s with %s changed to %s', async (name, value, replacement, message) => {
     writeDataFile(name, DATA_FILES[name].replace(value, replacement));
 
-    await expect(loadCatalog(pool, getDataDirectory())).rejects.toThrow(message);
+    await expect(loadCatalog()).rejects.toThrow(message);
   });
 });

@@ -2,6 +2,8 @@ import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { beforeEach, onTestFinished } from 'vitest';
+import { runInTransaction } from '../../src/db/runInTransaction.js';
+import { writeProjectCatalog } from '../../src/import/catalog/storedCatalog.js';
 import {
   importConfiguredSources,
   importFixtureFile,
@@ -83,6 +85,8 @@ export function setUpImport(databaseOptions?: Parameters<typeof setUpTestDatabas
     writeDataFile,
     selectRows,
     getDataDirectory: () => dataDirectory,
+    loadCatalog: () =>
+      runInTransaction(pool, (client) => writeProjectCatalog(client, dataDirectory)),
     selectMatches: () =>
       selectRows<MatchRow & { updated_at: Date }>('SELECT * FROM matches ORDER BY kickoff_utc, id'),
     importText: (text: string, options: Partial<FileImportOptions> = {}) =>

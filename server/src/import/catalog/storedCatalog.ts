@@ -2,7 +2,6 @@ import type pg from 'pg';
 import type { Queryable } from '../../db/pool.js';
 import { rebuildSearchIndex } from '../../search/rebuildSearchIndex.js';
 import { readCompetitions, type Competition } from '../config/competitions.js';
-import { DEFAULT_DATA_DIRECTORY } from '../config/dataTable.js';
 import {
   CLUB_COLUMNS,
   readProjectCatalog,
@@ -11,7 +10,7 @@ import {
   type ClubRow,
   type StadiumRow,
 } from '../config/projectCatalog.js';
-import { runImportSession, upsertRows } from '../database.js';
+import { upsertRows } from '../database.js';
 import { calculateChecksum } from '../identifiers.js';
 
 const PHOTO_COLUMNS = ['photo_url', 'photo_author', 'photo_license', 'photo_page_url'];
@@ -146,11 +145,4 @@ export async function writeProjectCatalog(
   await client.query('DELETE FROM catalog_version');
   await client.query('INSERT INTO catalog_version VALUES ($1)', [checksum]);
   return true;
-}
-
-/** Loads competitions.csv, stadiums.csv and clubs.csv if they changed. Returns whether they had. */
-export function loadCatalog(pool: pg.Pool, dataDirectory = DEFAULT_DATA_DIRECTORY) {
-  return runImportSession(pool, {}, (runTransaction) =>
-    runTransaction((client) => writeProjectCatalog(client, dataDirectory)),
-  );
 }

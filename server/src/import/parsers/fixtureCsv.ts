@@ -2,7 +2,7 @@ import { InputError, runAtLine } from '../InputError.js';
 import { UNDECIDED_VENUE, type MatchStatus, type SourceMatch } from '../sourceMatch.js';
 import { parseCsvTable, type CsvColumns } from './csvTable.js';
 import { inferDateOrder, parseKickoffCells, type DateOrder } from './kickoffCells.js';
-import { isUndecided, matchStatus } from './statusText.js';
+import { isUndecided, matchStatusPrefix } from './statusText.js';
 
 const DEFAULT_COLUMNS = {
   date: ['date', 'match_date', 'local_date'],
@@ -32,12 +32,12 @@ export const DEFAULT_CSV_LAYOUT: CsvLayout = {
 };
 
 function parseStatus({ status, score }: Record<FixtureField, string>): MatchStatus {
-  const statedStatus = isUndecided(status) ? 'scheduled' : matchStatus(status);
+  const statedStatus = isUndecided(status) ? 'scheduled' : matchStatusPrefix(status);
   if (statedStatus === null) {
     throw new InputError(`status "${status}" must be scheduled, postponed, cancelled or played`);
   }
   if (statedStatus !== 'scheduled') return statedStatus;
-  return /\d\s*[-–:]\s*\d/.test(score) ? 'played' : (matchStatus(score) ?? 'scheduled');
+  return /\d\s*[-–:]\s*\d/.test(score) ? 'played' : (matchStatusPrefix(score) ?? 'scheduled');
 }
 
 export function parseFixtureCsv(text: string, layout: CsvLayout): SourceMatch[] {

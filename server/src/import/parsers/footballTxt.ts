@@ -5,7 +5,7 @@ import { matchDatePrefix } from './dateText.js';
 import { readScheduleLines, type TextLine } from './footballTxtLines.js';
 import { parseMatchText, VERSUS_PATTERN } from './footballTxtMatch.js';
 import { parseHeadingSeason, resolveDate, type HeadingSeason } from './footballTxtYear.js';
-import { matchStatus } from './statusText.js';
+import { matchStatusPrefix } from './statusText.js';
 import { matchTimePrefix, matchZonePrefix, type TimeParts } from './timeText.js';
 
 /** What a match line inherits from the lines above it. */
@@ -111,7 +111,7 @@ function parseVenue(text: string | null): { venue: string | null; timeZone: stri
 function applyNoteLine(state: ParserState, note: string): void {
   const previousMatch = state.matches.at(-1);
   if (previousMatch?.status === 'scheduled')
-    previousMatch.status = matchStatus(note) ?? 'scheduled';
+    previousMatch.status = matchStatusPrefix(note) ?? 'scheduled';
 }
 
 function applyMatchLine(state: ParserState, { lineNumber, text: lineText }: TextLine): void {

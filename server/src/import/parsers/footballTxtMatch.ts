@@ -1,6 +1,6 @@
 import { InputError } from '../InputError.js';
 import { UNDECIDED_VENUE, type MatchStatus } from '../sourceMatch.js';
-import { isUndecided, matchStatus } from './statusText.js';
+import { isUndecided, matchStatusPrefix } from './statusText.js';
 
 /** The part of a match line that follows its date and time. */
 export interface MatchText {
@@ -57,7 +57,7 @@ function findTeamNames(text: string, result: RegExpExecArray | null): string[] {
 function getStatus(notes: string[], result: RegExpExecArray | null): MatchStatus {
   const statusWord = result?.groups?.statusWord;
   const hasScore = result !== null && statusWord === undefined;
-  const statedStatus = [...notes, statusWord ?? ''].map(matchStatus).find((status) => status);
+  const statedStatus = [...notes, statusWord ?? ''].map(matchStatusPrefix).find((status) => status);
   if (statedStatus === 'cancelled' && !notes.some((note) => /\bawarded\b/.test(note))) {
     return 'cancelled';
   }

@@ -2,7 +2,7 @@ import ICAL from 'ical.js';
 import { DateTime, IANAZone } from 'luxon';
 import { createLineError, InputError, runAtLine } from '../InputError.js';
 import { formatDate, formatTime, type MatchStatus, type SourceMatch } from '../sourceMatch.js';
-import { isUndecided, matchStatus } from './statusText.js';
+import { isUndecided, matchStatusPrefix } from './statusText.js';
 
 type Kickoff = Pick<SourceMatch, 'localDate' | 'localTime' | 'timeZone'>;
 
@@ -20,7 +20,7 @@ function getText(event: ICAL.Component, name: string): string {
 function parseSummary(summary: string) {
   const notes: string[] = [];
   const text = summary.replace(/\s+/g, ' ').replace(NOTE_PATTERN, (note) => {
-    if (matchStatus(note) === null && !isUndecided(note)) return note;
+    if (matchStatusPrefix(note) === null && !isUndecided(note)) return note;
     notes.push(note);
     return '';
   });
@@ -75,7 +75,7 @@ function parseEvent(event: ICAL.Component, lineNumber: number): SourceMatch {
   const statusTexts = [...notes, getText(event, 'status')].filter((text) => text !== '');
   const isPlayed = hasResult || hasScoreLine(getText(event, 'description'), homeTeam, awayTeam);
   const statedStatus: MatchStatus | null | undefined = statusTexts
-    .map(matchStatus)
+    .map(matchStatusPrefix)
     .find((status) => status !== null && status !== 'scheduled');
   return {
     lineNumber,

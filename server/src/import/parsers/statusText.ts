@@ -16,7 +16,7 @@ const UNDECIDED_PATTERN =
   /^(?:tb[acd]|to be (?:announced|confirmed|decided|determined))\b|^(?:t b [acd]|unknown|undecided|provisional|tentative|n [an]|)$|^未定/;
 
 /** Returns the status that `text` starts with, or null for any other text. */
-export function matchStatus(text: string): MatchStatus | null {
+export function matchStatusPrefix(text: string): MatchStatus | null {
   const normalizedText = normalizeName(text);
   return STATUS_PATTERNS.find(([, pattern]) => pattern.test(normalizedText))?.[0] ?? null;
 }
