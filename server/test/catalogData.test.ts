@@ -200,20 +200,34 @@ describe('clubs.csv', () => {
 describe('home stadiums', () => {
   // Wikidata-derived lists give a former stadium, a former site or no stadium for these clubs.
   it.each([
+    ['adana-demirspor', 37.063, 35.375],
+    ['adanaspor', 37.063, 35.375],
     ['banik-ostrava', 49.804, 18.255],
     ['basaksehir', 41.123, 28.809],
+    ['boston-united', 52.956, -0.029],
     ['brentford', 51.491, -0.289],
+    ['bursaspor', 40.21, 29.009],
     ['cambuur', 53.201, 5.768],
     ['casa-pia', 39.345, -8.935],
+    ['debrecen', 47.554, 21.633],
+    ['farul-constanta', 44.264, 28.556],
     ['freiburg', 48.022, 7.83],
     ['gent', 51.016, 3.734],
+    ['goias', -16.711, -49.261],
     ['goztepe', 38.397, 27.076],
     ['inter-miami', 25.793, -80.259],
+    ['istanbulspor', 41.024, 28.698],
     ['lausanne-sport', 46.543, 6.622],
+    ['noah', 40.268, 44.635],
     ['panathinaikos', 38.036, 23.788],
     ['pardubice', 50.041, 15.771],
     ['paris-fc', 48.843, 2.253],
+    ['partizani', 41.356, 19.851],
     ['real-betis', 37.417, -6.005],
+    ['rijeka', 45.347, 14.401],
+    ['rubin-kazan', 55.821, 49.161],
+    ['schaffhausen', 47.717, 8.667],
+    ['slovan-bratislava', 48.164, 17.137],
   ])('locates %s at its current stadium', (clubId, lat, lon) => {
     const stadium = getHomeStadium(clubId);
 
@@ -222,6 +236,13 @@ describe('home stadiums', () => {
       expect.closeTo(lon, 2),
     ]);
   });
+
+  it.each(['albinoleffe', 'carpi', 'komarno', 'picerno'])(
+    'gives %s no stadium, because Wikidata gives one in another town',
+    (clubId) => {
+      expect(clubs.find(({ id }) => id === clubId)).toMatchObject({ home_stadium_id: '' });
+    },
+  );
 
   it.each([
     ['hoffenheim-ii', 'dietmar-hopp-stadion'],
