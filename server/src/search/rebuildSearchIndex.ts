@@ -1,5 +1,6 @@
 import type pg from 'pg';
 import { copyRows, type CopyRow } from '../db/copyRows.js';
+import { IS_CURRENT_TENANT } from '../fixtures/entitySql.js';
 import { normalizeName } from '../text/normalizeName.js';
 import { formatIndexedWords } from './searchWords.js';
 
@@ -12,7 +13,8 @@ interface SearchableEntity {
   isCovered: boolean;
 }
 
-// Stadium capacity stands for the prominence of a ground and of its club.
+// Stadium capacity stands for the prominence of a ground and of its club. Among competitions
+// of one tier the shorter name ranks first: Bundesliga before Austrian Bundesliga.
 const SELECT_SEARCHABLE_ENTITIES = `
   SELECT 'club' AS kind, clubs.id,
     ARRAY[clubs.name, short_name] || clubs.aliases || nicknames AS names,
@@ -27,11 +29,11 @@ const SELECT_SEARCHABLE_ENTITIES = `
     SELECT home_stadium_id,
       string_agg(array_to_string(ARRAY[name, short_name] || nicknames, ' '), ' ') AS names,
       bool_or(league_id IS NOT NULL) AS has_league
-    FROM clubs GROUP BY home_stadium_id
+    FROM clubs WHERE ${IS_CURRENT_TENANT} GROUP BY home_stadium_id
   ) AS tenants ON home_stadium_id = id
   UNION ALL
   SELECT 'competition', id, ARRAY[name], concat_ws(' ', country_name, association_code),
-    1.0 / coalesce(tier, 2), true
+    1.0 / coalesce(tier, 2) - length(name) / 1000.0, true
   FROM competitions`;
 
 function* generateNameRows(entities: SearchableEntity[]): Generator<CopyRow> {

@@ -1,5 +1,6 @@
 import { defineStatement } from '../db/statement.js';
 import {
+  IS_CURRENT_TENANT,
   IS_UPCOMING,
   selectFixtureSet,
   selectJson,
@@ -9,7 +10,7 @@ import {
 
 const FIXTURE_SET = selectFixtureSet({
   stadiumIds: 'SELECT $2',
-  clubIds: 'SELECT id FROM clubs WHERE home_stadium_id = $2',
+  clubIds: `SELECT id FROM clubs WHERE home_stadium_id = $2 AND ${IS_CURRENT_TENANT}`,
 });
 
 /** Gives one StadiumDetail, or no row for an unknown id. */

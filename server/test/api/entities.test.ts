@@ -36,6 +36,17 @@ describe('GET /v1/stadiums/{id}', () => {
     });
   });
 
+  it('leaves out an imported tenant that has never had a league fixture', async () => {
+    await seedDatabase(pool, {
+      clubs: [{ id: 'dissolved', origin: 'external', home_stadium_id: 'stamford-bridge' }],
+    });
+
+    expect(await api.getBody(STADIUM_PATH)).toMatchObject({
+      stadium: { clubIds: ['chelsea'] },
+      clubs: [{ id: 'chelsea' }],
+    });
+  });
+
   it('answers 404 for an unknown id', async () => {
     expect((await api.get('/v1/stadiums/unknown')).status).toBe(404);
   });

@@ -25,7 +25,11 @@ function buildMatch(home: string, away: string, stadiumId: string, date: string)
 
 beforeAll(() =>
   seedDatabase(pool, {
-    competitions: [{ id: 'ger1', name: 'Bundesliga', country_name: 'Germany' }],
+    competitions: [
+      { id: 'ger1', name: 'Bundesliga', country_name: 'Germany' },
+      { id: 'eng0', name: 'Welsh Premier League' },
+      { id: 'wal2', name: 'Premier League 2' },
+    ],
     stadiums: [
       { id: 'emirates', name: 'Emirates Stadium', aliases: ['Ashburton Grove'], capacity: 60000 },
       { id: 'st-james-park', name: 'St James’ Park', city: 'Newcastle upon Tyne' },
@@ -84,6 +88,10 @@ describe('GET /v1/search', () => {
 
   it.each(['bundes', 'germany'])('finds the competition for "%s"', async (query) => {
     expect(getIds((await search(query)).competitions)).toEqual(['ger1']);
+  });
+
+  it('ranks the shorter of two competition names first', async () => {
+    expect(getIds((await search('premier')).competitions).slice(-2)).toEqual(['wal2', 'eng0']);
   });
 
   it('finds the club, the stadiums of the city and the next matches by a word prefix', async () => {
