@@ -125,3 +125,23 @@ test('at most 150 rows are mounted while scrolling through 1,300 matches', async
 
   expect(Math.max(...rowCounts)).toBeLessThanOrEqual(MAX_MOUNTED_ROW_COUNT);
 });
+
+test('moving the map and the sheet renders no row again', async ({ page, app, map }) => {
+  await app.launchWithMatches();
+  await map.waitUntilIdle();
+  // React replaces the props object that it keeps on a DOM node whenever it renders that node.
+  const countRenderedRows = await page.evaluateHandle(() => {
+    const getProps = (row: Element) =>
+      Object.entries(row).find(([key]) => key.startsWith('__reactProps$'))?.[1];
+    const rows = [...document.querySelectorAll('[data-testid="match-row"]')];
+    const initialProps = rows.map(getProps);
+    if (!initialProps[0]) throw new Error('The first match row has no React props');
+    return () => rows.filter((row, index) => getProps(row) !== initialProps[index]).length;
+  });
+
+  await map.pressCluster();
+  await map.waitUntilIdle();
+  await app.expandList();
+
+  expect(await countRenderedRows.evaluate((countRows) => countRows())).toBe(0);
+});

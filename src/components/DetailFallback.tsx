@@ -9,7 +9,8 @@ import { getFailureKind } from '../services/api/fixturesApi';
 import { Button } from './ui/Button';
 import { Screen, ScreenHeader, ScrollContent } from './ui/Screen';
 import { SkeletonRows } from './ui/SkeletonRows';
-import { LoadErrorView, StatusView } from './ui/StatusView';
+import { StatusView } from './ui/StatusView';
+import { LoadErrorView } from './LoadErrorView';
 
 interface DetailFallbackProps {
   subject: 'stadium' | 'club' | 'match';

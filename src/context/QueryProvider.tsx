@@ -20,7 +20,9 @@ function createQueryClient(): QueryClient {
         networkMode: 'always',
         refetchOnReconnect: true,
         refetchInterval: ({ state }) =>
-          getFailureKind(state.error) === 'unreachable' && RECOVERY_INTERVAL_MS,
+          state.error !== null &&
+          getFailureKind(state.error) !== 'notFound' &&
+          RECOVERY_INTERVAL_MS,
       },
     },
   });

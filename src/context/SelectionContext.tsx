@@ -17,9 +17,12 @@ interface SelectionState {
   /** The anchor and filter on display, which are the snapshot's own while it stands in. */
   anchor: Anchor | null;
   filter: FilterState;
+  /** Where distances and drives start outside the Map: the device's current position, if followed. */
+  origin: Anchor | null;
   /** Null when there are no matches on the device for this selection. */
   view: SnapshotView | null;
   isOffline: boolean;
+  loadError: unknown;
   isFetching: boolean;
   setAnchor: (anchor: Anchor) => void;
   updateFilter: (change: Partial<FilterState>) => void;
@@ -37,7 +40,10 @@ export function SelectionProvider({ children }: PropsWithChildren) {
   const anchor = useStore(stores.anchors, (anchors) => anchors.active);
   const storedSnapshot = useStore(stores.snapshot);
   const filter = useCurrentFilter();
-  const { loadedSnapshot, isOffline, isFetching, refetch } = useFixturesQuery(anchor, filter);
+  const { loadedSnapshot, loadError, isOffline, isFetching, refetch } = useFixturesQuery(
+    anchor,
+    filter,
+  );
   // An edit is pending until a load replaces the snapshot that was stored when it was made.
   const [snapshotAtEdit, setSnapshotAtEdit] = useState<CacheSnapshot | null>(null);
   const hasPendingEdit = snapshotAtEdit === storedSnapshot;
@@ -69,26 +75,44 @@ export function SelectionProvider({ children }: PropsWithChildren) {
       }));
     }
 
+    /** A snapshot's device anchor is an earlier position, which must not replace the current one. */
+    function adoptAnchor(snapshotAnchor: Anchor): void {
+      if (snapshotAnchor.type !== 'device' || anchor?.type !== 'device') setAnchor(snapshotAnchor);
+    }
+
+    const displayedAnchor = view?.anchor ?? anchor;
     return {
-      anchor: view?.anchor ?? anchor,
+      anchor: displayedAnchor,
+      origin: anchor?.type === 'device' ? anchor : displayedAnchor,
       filter: displayedFilter,
       view,
       isOffline,
+      loadError,
       isFetching,
       setAnchor,
       updateFilter(change) {
         setSnapshotAtEdit(stores.snapshot.getState());
-        if (fallbackView) setAnchor(fallbackView.anchor);
+        if (fallbackView) adoptAnchor(fallbackView.anchor);
         void stores.filter.update(() => ({ ...displayedFilter, ...change }));
       },
       restoreSnapshot(snapshot) {
-        setAnchor(snapshot.anchor);
+        adoptAnchor(snapshot.anchor);
         void stores.filter.update(() => snapshot.filter);
         setSnapshotAtEdit(null);
       },
       refetch: () => void refetch(),
     };
-  }, [selectedView, fallbackView, anchor, filter, isOffline, isFetching, refetch, stores]);
+  }, [
+    selectedView,
+    fallbackView,
+    anchor,
+    filter,
+    isOffline,
+    loadError,
+    isFetching,
+    refetch,
+    stores,
+  ]);
 
   return <SelectionContext value={state}>{children}</SelectionContext>;
 }

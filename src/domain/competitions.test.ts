@@ -1,5 +1,10 @@
 import { buildCompetition, CHAMPIONSHIP, LA_LIGA, PREMIER_LEAGUE } from '../../test/builders';
-import { findStaleSourceDate, groupByCountry, groupByName, setTicked } from './competitions';
+import {
+  findStaleSourceDate,
+  groupByCountry,
+  groupByName,
+  updateSelectedIds,
+} from './competitions';
 
 const summarize = (groups) =>
   groups.map(({ title, data }) => [title, ...data.map(({ name }) => name)]);
@@ -50,18 +55,23 @@ describe('findStaleSourceDate on 2027-01-15', () => {
   });
 });
 
-describe('setTicked', () => {
+describe('updateSelectedIds', () => {
   const offered = [PREMIER_LEAGUE, CHAMPIONSHIP, LA_LIGA];
 
-  it('lists the others when one of all is unticked', () => {
-    expect(setTicked('all', [LA_LIGA], false, offered)).toEqual(['championship', 'premier-league']);
+  it('lists the others when one of all is unselected', () => {
+    expect(updateSelectedIds('all', [LA_LIGA], false, offered)).toEqual([
+      'championship',
+      'premier-league',
+    ]);
   });
 
-  it('gives all when the last one is ticked', () => {
-    expect(setTicked(['championship', 'premier-league'], [LA_LIGA], true, offered)).toBe('all');
+  it('gives all when the last one is selected', () => {
+    expect(updateSelectedIds(['championship', 'premier-league'], [LA_LIGA], true, offered)).toBe(
+      'all',
+    );
   });
 
-  it('gives none when all are unticked', () => {
-    expect(setTicked('all', offered, false, offered)).toEqual([]);
+  it('gives none when all are unselected', () => {
+    expect(updateSelectedIds('all', offered, false, offered)).toEqual([]);
   });
 });

@@ -53,23 +53,23 @@ export function findStaleSourceDate(
   return isSourceStale ? (lastResultDate ?? firstMissingResultDate) : null;
 }
 
-export type TickedIds = string[] | 'all';
+export type SelectedIds = string[] | 'all';
 
-export function isTicked(tickedIds: TickedIds, competitionId: string): boolean {
-  return tickedIds === 'all' || tickedIds.includes(competitionId);
+export function isSelected(selectedIds: SelectedIds, competitionId: string): boolean {
+  return selectedIds === 'all' || selectedIds.includes(competitionId);
 }
 
-/** Ticking every offered competition gives `all`, which includes those published later. */
-export function setTicked(
-  tickedIds: TickedIds,
+/** Selecting every offered competition gives `all`, which includes those published later. */
+export function updateSelectedIds(
+  selectedIds: SelectedIds,
   changedCompetitions: Competition[],
-  shouldTick: boolean,
+  shouldSelect: boolean,
   offeredCompetitions: Competition[],
-): TickedIds {
+): SelectedIds {
   const offeredIds = offeredCompetitions.map(({ id }) => id);
-  const nextIds = new Set(tickedIds === 'all' ? offeredIds : tickedIds);
+  const nextIds = new Set(selectedIds === 'all' ? offeredIds : selectedIds);
   for (const { id } of changedCompetitions) {
-    if (shouldTick) nextIds.add(id);
+    if (shouldSelect) nextIds.add(id);
     else nextIds.delete(id);
   }
   return offeredIds.every((id) => nextIds.has(id)) ? 'all' : [...nextIds].sort();

@@ -29,7 +29,7 @@ function indexById<Entity extends { id: string }>(entities: Entity[]): Map<strin
   return index;
 }
 
-export function compareFixtures(first: ListedFixture, second: ListedFixture): number {
+function compareFixtures(first: ListedFixture, second: ListedFixture): number {
   return (
     first.kickoffMs - second.kickoffMs ||
     (first.distanceKm ?? 0) - (second.distanceKm ?? 0) ||

@@ -21,10 +21,6 @@ export function getMatchDayInterval(match: Match): Interval {
   return { fromMs, toMs: fromMs + MS_PER_DAY };
 }
 
-export function isCalledOff(match: Match): boolean {
-  return match.status === 'postponed' || match.status === 'cancelled';
-}
-
 /** Without a confirmed kick-off, a match may be played at any time of its day. */
 export function hasEnded(match: Match, nowMs: number): boolean {
   if (match.status === 'played') return true;

@@ -1,4 +1,4 @@
-import type { components } from '../services/api/api.generated';
+import type { components } from '../api.generated';
 
 type Schemas = components['schemas'];
 

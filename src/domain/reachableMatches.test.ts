@@ -24,6 +24,16 @@ function listReachableIds(fieldsList, fixture = buildFixture()) {
 }
 
 describe('listReachableMatches', () => {
+  it('finds a distant match behind ten nearer ones that leave no time to drive', () => {
+    const nearerMatches = Array.from({ length: 10 }, (_, index) => ({
+      id: `near${index}`,
+      ...withKickoffAt('17:00'),
+    }));
+    const distantMatch = { id: 'distant', stadium: VILLA_PARK, ...withKickoffAt('20:00') };
+
+    expect(listReachableIds([...nearerMatches, distantMatch])).toEqual(['distant']);
+  });
+
   it('lists matches that fit before and after, then nearby ones whose time is TBC', () => {
     expect(
       listReachableIds([

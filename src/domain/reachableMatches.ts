@@ -1,5 +1,6 @@
 import type { ListedFixture } from './fixtures';
-import { getKickoffMs, isCalledOff } from './kickoff';
+import { getKickoffMs } from './kickoff';
+import { isCalledOff } from './matchStatus';
 import type { Fixture } from './model';
 import { calculateGapMinutes, createTripLeg, type TripLeg } from './tripLeg';
 
@@ -9,6 +10,8 @@ const UNCONFIRMED_RADIUS_KM = 100;
 /** Each candidate costs one drive-time request. */
 const MAX_CANDIDATE_COUNT = 10;
 const MAX_UNCONFIRMED_COUNT = 5;
+/** 120 km/h in a straight line, which no drive achieves. */
+const MAX_KM_PER_MINUTE = 2;
 
 export interface ReachableMatch {
   fixture: ListedFixture;
@@ -24,11 +27,11 @@ function orderByKickoff(first: Fixture, second: Fixture): [Fixture, Fixture] {
 
 function listAlternatives(fixture: Fixture, dayFixtures: ListedFixture[]): ListedFixture[] {
   return dayFixtures
-    .filter(({ match }) => match.id !== fixture.match.id && !isCalledOff(match))
+    .filter(({ match }) => match.id !== fixture.match.id && !isCalledOff(match.status))
     .sort((first, second) => (first.distanceKm ?? 0) - (second.distanceKm ?? 0));
 }
 
-/** The nearest matches that do not overlap `fixture`, and so need a drive time. */
+/** The nearest matches that a drive could reach in time, and so need a drive time. */
 export function listDriveCandidates(
   fixture: Fixture,
   dayFixtures: ListedFixture[],
@@ -36,7 +39,11 @@ export function listDriveCandidates(
   if (!fixture.match.hasKickoffTime) return [];
   return listAlternatives(fixture, dayFixtures)
     .filter((other) => other.match.hasKickoffTime)
-    .filter((other) => calculateGapMinutes(...orderByKickoff(fixture, other)) >= 0)
+    .filter(
+      (other) =>
+        calculateGapMinutes(...orderByKickoff(fixture, other)) >=
+        (other.distanceKm ?? 0) / MAX_KM_PER_MINUTE,
+    )
     .slice(0, MAX_CANDIDATE_COUNT);
 }
 

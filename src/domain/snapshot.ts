@@ -1,6 +1,6 @@
 import { isSameRange, toInterval, type Interval } from './dateRange';
 import { calculateDistanceKm, roundCoordinates, type Coordinates } from './distance';
-import type { FilterState } from './filter';
+import { advanceFilter, type FilterState } from './filter';
 import { filterFixtures, listFixtures, type FixtureCriteria, type ListedFixture } from './fixtures';
 import type { Anchor, FixtureSet } from './model';
 
@@ -79,9 +79,13 @@ export function findSnapshotView(
   const exactView = { anchor, filter, interval: toInterval(filter, timeZone), snapshot };
   if (isCovered(exactView)) return exactView;
 
-  const { preset, startDate, endDate } = snapshot.filter;
+  const { startDate, endDate } = snapshot.filter;
+  // `advanceFilter` resets an expired custom range to seven days.
+  const advancedPreset = advanceFilter(snapshot.filter, filter.startDate).preset;
   const hasSameDates =
-    filter.preset === 'custom' ? isSameRange(filter, snapshot.filter) : filter.preset === preset;
+    filter.preset === 'custom'
+      ? isSameRange(filter, snapshot.filter)
+      : filter.preset === advancedPreset;
   const followsDevice = anchor.type === 'device' && snapshot.anchor.type === 'device';
   const datesView = hasSameDates
     ? { ...exactView, filter: { ...filter, startDate, endDate }, interval: snapshot.request }

@@ -1,5 +1,6 @@
 import type { CalendarDate } from './calendarDate';
-import { getKickoffMs, getStadiumDateTime, hasEnded, isCalledOff } from './kickoff';
+import { getKickoffMs, getStadiumDateTime, hasEnded } from './kickoff';
+import { getDisplayStatus, isCalledOff } from './matchStatus';
 import type { Fixture, Match, Stadium } from './model';
 
 /** The facts that a traveller plans by. */
@@ -49,6 +50,14 @@ export function refreshTripEntries(
   });
 }
 
+/** Whether `matches` has a later version of a saved match. */
+export function hasNewerMatch(entries: TripEntry[], matches: Match[]): boolean {
+  return entries.some(({ match: savedMatch }) => {
+    const match = matches.find(({ id }) => id === savedMatch.id);
+    return match !== undefined && Date.parse(match.updatedAt) > Date.parse(savedMatch.updatedAt);
+  });
+}
+
 export function sortTripEntries(entries: TripEntry[]): TripEntry[] {
   return [...entries].sort(
     (first, second) =>
@@ -61,7 +70,7 @@ export function listTripDays(entries: TripEntry[]): TripDay[] {
   const days: TripDay[] = [];
   let lastAttendedEntry: TripEntry | null = null;
   for (const entry of sortTripEntries(entries)) {
-    const isAttended = entry.isListed && !isCalledOff(entry.match);
+    const isAttended = !isCalledOff(getDisplayStatus(entry.match, entry.isListed));
     const stop = { entry, previousEntry: isAttended ? lastAttendedEntry : null };
     if (isAttended) lastAttendedEntry = entry;
 

@@ -1,4 +1,5 @@
-import { getKickoffMs, getStadiumDateTime, isCalledOff } from './kickoff';
+import { getKickoffMs, getStadiumDateTime } from './kickoff';
+import { getDisplayStatus, isCalledOff } from './matchStatus';
 import type { Match } from './model';
 import type { TripEntry } from './trip';
 
@@ -41,7 +42,8 @@ export function listTripChanges({ match, isListed, acknowledged }: TripEntry): T
 
   const changes: TripChange[] = [];
   const kickoffChange = findKickoffChange(acknowledged.match, match);
-  if (isCalledOff(acknowledged.match) || !acknowledged.isListed) changes.push('reinstated');
+  if (isCalledOff(getDisplayStatus(acknowledged.match, acknowledged.isListed)))
+    changes.push('reinstated');
   else if (kickoffChange) changes.push(kickoffChange);
   if (match.stadiumId !== acknowledged.match.stadiumId) changes.push('venueChanged');
   return changes;

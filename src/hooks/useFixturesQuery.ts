@@ -5,6 +5,7 @@ import { countRangeDays } from '../domain/dateRange';
 import type { FilterState } from '../domain/filter';
 import type { Anchor } from '../domain/model';
 import { createFixturesRequest } from '../domain/snapshot';
+import { hasNewerMatch } from '../domain/trip';
 import { useIsOffline } from './queryStatus';
 
 /** Loads the matches of a selection. Each load of the current selection replaces the snapshot. */
@@ -19,8 +20,11 @@ export function useFixturesQuery(anchor: Anchor | null, filter: FilterState) {
   const query = useQuery({
     queryKey: ['fixtures', request],
     queryFn: request
-      ? async ({ signal }) => {
+      ? async ({ client, signal }) => {
           const fixtureSet = await api.getFixtures(request, signal);
+          if (hasNewerMatch(stores.trip.getState(), fixtureSet.matches)) {
+            void client.invalidateQueries({ queryKey: ['trip'] });
+          }
           void telemetry.track({
             name: 'fixtures_loaded',
             matchCount: fixtureSet.matches.length,
@@ -44,5 +48,11 @@ export function useFixturesQuery(anchor: Anchor | null, filter: FilterState) {
     if (loadedSnapshot) void stores.snapshot.update(() => loadedSnapshot);
   }, [loadedSnapshot, stores]);
 
-  return { loadedSnapshot, isOffline: useIsOffline(query), isFetching, refetch };
+  return {
+    loadedSnapshot,
+    loadError: query.error,
+    isOffline: useIsOffline(query),
+    isFetching,
+    refetch,
+  };
 }

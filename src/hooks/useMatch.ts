@@ -38,7 +38,7 @@ export function useMatch(matchId: string) {
   });
 }
 
-/** Opens Match Detail on the data in hand, so that it is drawn at once and works offline. */
+/** Seeds the query cache with `fixture`, so that Match Detail is drawn at once and works offline. */
 export function useOpenMatch(): (fixture: Fixture, isListed: boolean) => void {
   const navigation = useNavigation<RootNavigation>();
   const queryClient = useQueryClient();

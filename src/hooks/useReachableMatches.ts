@@ -1,7 +1,7 @@
 import { useQueries, useQuery } from '@tanstack/react-query';
-import { useServices } from '../context/AppContext';
+import { useDeviceState, useServices } from '../context/AppContext';
 import { listFixtures } from '../domain/fixtures';
-import { getMatchDayInterval } from '../domain/kickoff';
+import { getMatchDayInterval, hasEnded } from '../domain/kickoff';
 import type { Fixture } from '../domain/model';
 import {
   listDriveCandidates,
@@ -13,6 +13,7 @@ import { getDriveQueryOptions } from './useDriveMinutes';
 
 export function useReachableMatches(fixture: Fixture) {
   const { api } = useServices();
+  const nowMs = useDeviceState((device) => device.nowMs);
   const { match, stadium } = fixture;
   const request = {
     lat: stadium.lat,
@@ -26,7 +27,7 @@ export function useReachableMatches(fixture: Fixture) {
     queryFn: async ({ signal }) => listFixtures(await api.getFixtures(request, signal), request),
   });
 
-  const dayFixtures = dayQuery.data ?? [];
+  const dayFixtures = (dayQuery.data ?? []).filter((other) => !hasEnded(other.match, nowMs));
   const candidates = listDriveCandidates(fixture, dayFixtures);
   const destinations = [...new Set(candidates.map((candidate) => candidate.stadium))];
   const driveQueries = useQueries({

@@ -1,4 +1,4 @@
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 import { useServices } from '../context/AppContext';
@@ -73,7 +73,11 @@ export function useSearch(text: string) {
       return { query, places, hits };
     },
     enabled: isSearchable,
-    placeholderData: keepPreviousData,
+    // Results stay while the user extends or shortens a query, but not for an unrelated one.
+    placeholderData: (previous) =>
+      previous && (query.startsWith(previous.query) || previous.query.startsWith(query))
+        ? previous
+        : undefined,
   });
 
   const hasCurrentData = search.data?.query === query;

@@ -1,6 +1,7 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useDeviceState, useServices } from '../context/AppContext';
+import { addCalendarDays } from '../domain/calendarDate';
 import { countMatchesByDay } from '../domain/fixtureCounts';
 import type { FilterState } from '../domain/filter';
 import type { Anchor } from '../domain/model';
@@ -19,13 +20,17 @@ export function useCompetitions() {
   });
 }
 
-export function useMeta() {
+/** `lastDate` is undefined while it is unknown. */
+export function useSeasonEnd() {
   const { api } = useServices();
-  return useQuery({
+  const today = useDeviceState((device) => device.today);
+  const { data: meta } = useQuery({
     queryKey: ['meta'],
     queryFn: ({ signal }) => api.getMeta(signal),
     staleTime: SEASON_STALE_TIME_MS,
   });
+  const lastDate = meta && (meta.lastSeasonDate ?? addCalendarDays(today, -1));
+  return { lastDate, isSeasonOver: lastDate !== undefined && lastDate < today };
 }
 
 export function useFixtureCounts(anchor: Anchor | null, filter: AreaFilter) {

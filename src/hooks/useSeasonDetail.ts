@@ -5,7 +5,7 @@ import { useSelection } from '../context/SelectionContext';
 import { groupByMonth, listFixtures, type FixtureSection } from '../domain/fixtures';
 import type { ClubDetail, FixtureSet, StadiumDetail } from '../domain/model';
 import { getFailureKind } from '../services/api/fixturesApi';
-import { hasFailed } from './queryStatus';
+import { useIsOffline } from './queryStatus';
 import { useStoredFixtureSet } from './useStoredFixtureSet';
 
 export interface SeasonDetail<Detail> {
@@ -13,6 +13,7 @@ export interface SeasonDetail<Detail> {
   detail: Detail | undefined;
   sections: FixtureSection[];
   listState: 'loading' | 'partial' | 'complete';
+  isOffline: boolean;
   query: UseQueryResult;
 }
 
@@ -20,15 +21,22 @@ function useSeasonDetail<Detail extends FixtureSet>(
   query: UseQueryResult<Detail>,
   storedDetail: Detail | undefined,
 ): SeasonDetail<Detail> {
-  const { anchor } = useSelection();
+  const { origin } = useSelection();
+  const isOffline = useIsOffline(query);
   const isNotFound = getFailureKind(query.error) === 'notFound';
   const detail = isNotFound ? undefined : (query.data ?? storedDetail);
   const sections = useMemo(
-    () => (detail ? groupByMonth(listFixtures(detail, anchor)) : []),
-    [detail, anchor],
+    () => (detail ? groupByMonth(listFixtures(detail, origin)) : []),
+    [detail, origin],
   );
-  const incompleteState = hasFailed(query) ? 'partial' : 'loading';
-  return { detail, sections, listState: query.data ? 'complete' : incompleteState, query };
+  const incompleteState = isOffline ? 'partial' : 'loading';
+  return {
+    detail,
+    sections,
+    listState: query.data ? 'complete' : incompleteState,
+    isOffline,
+    query,
+  };
 }
 
 export function useStadiumDetail(id: string): SeasonDetail<StadiumDetail> {

@@ -3,9 +3,11 @@ import { showToast } from '../components/ui/toast';
 import { useDeviceState, useServices } from '../context/AppContext';
 import { useFormatter } from '../context/FormatterContext';
 import { getEventTimes } from '../domain/calendarEvent';
-import type { Fixture, Stadium } from '../domain/model';
+import { getDisplayStatus } from '../domain/matchStatus';
+import type { Anchor, Fixture, Stadium } from '../domain/model';
 import type { TripEntry } from '../domain/trip';
 import { joinDetails } from '../i18n/formatter';
+import { buildDirectionsUrl, type NavigationAppId } from '../services/navigationApps';
 
 /** Actions that leave the app. A failure is shown as a toast. */
 export function useSystemActions() {
@@ -24,7 +26,7 @@ export function useSystemActions() {
     `${environment.publicBaseUrl}/stadium/${encodeURIComponent(id)}`;
 
   function describeTripEntry(entry: TripEntry): string {
-    const status = entry.isListed ? entry.match.status : 'unlisted';
+    const status = getDisplayStatus(entry.match, entry.isListed);
     return [
       joinDetails(
         formatter.formatKickoff(entry.match),
@@ -37,7 +39,12 @@ export function useSystemActions() {
   }
 
   return {
-    openUrl: (url: string) => reportFailure(system.openUrl(url)),
+    openDirections(appId: NavigationAppId, stadium: Stadium, origin: Anchor | null) {
+      void telemetry.track({ name: 'directions_opened', navigationApp: appId });
+      // The navigation app finds the device's position itself.
+      const start = origin?.type === 'place' ? origin : null;
+      reportFailure(system.openUrl(buildDirectionsUrl(appId, system.platform, stadium, start)));
+    },
     openWebsite: (url: string) => reportFailure(system.openWebsite(url)),
     copyCoordinates({ lat, lon }: Stadium) {
       const copy = system.copyText(`${lat}, ${lon}`);

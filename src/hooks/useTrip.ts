@@ -5,8 +5,15 @@ import { showToast } from '../components/ui/toast';
 import { useDeviceState, useServices } from '../context/AppContext';
 import { hasEnded } from '../domain/kickoff';
 import type { Fixture } from '../domain/model';
-import { createTripEntry, listTripDays, sortTripEntries, type TripEntry } from '../domain/trip';
+import {
+  createTripEntry,
+  getRouteKey,
+  listTripDays,
+  sortTripEntries,
+  type TripEntry,
+} from '../domain/trip';
 import { listTripChanges } from '../domain/tripChanges';
+import { createTripLeg, type TripLeg } from '../domain/tripLeg';
 
 export function useTrip() {
   const entries = useStore(useServices().stores.trip);
@@ -26,6 +33,15 @@ export function useTrip() {
       ),
     };
   }, [entries, nowMs]);
+}
+
+export function useTripLeg(from: Fixture, to: Fixture): TripLeg {
+  const routeKey = getRouteKey(from.stadium, to.stadium);
+  const driveMinutes = useStore(
+    useServices().stores.driveTimes,
+    (times) => times[routeKey] ?? null,
+  );
+  return createTripLeg(from, to, driveMinutes);
 }
 
 export function useIsInTrip(matchId: string): boolean {

@@ -41,7 +41,7 @@ export function watchDevice(store: DeviceStore, sources: DeviceSources): () => v
     MS_PER_MINUTE,
   );
   const appStateSubscription = AppState.addEventListener('change', (status) => {
-    // iOS reports "inactive" during its own dialogs, which is not a trip to the background.
+    // iOS reports "inactive" during its own dialogs, which is not a transition to the background.
     if (status === 'inactive') return;
     const locale = sources.getDeviceLocale();
     store.setState({ ...locale, ...readClock(locale.timeZone), isForeground: status === 'active' });

@@ -4,6 +4,7 @@ import { createTripEntry } from '../../src/domain/trip';
 import { createHttpFixturesApi } from '../../src/services/api/httpFixturesApi';
 import {
   buildCustomFilter,
+  buildFilter,
   buildSavedPlaces,
   buildSnapshot,
   EMIRATES,
@@ -445,4 +446,99 @@ describe('a crash while rendering', () => {
 
     expect(screen.getByTestId('map')).toBeOnTheScreen();
   });
+});
+
+describe('editing the snapshot’s selection', () => {
+  const deviceIn = (place) => ({ ...place, type: 'device', label: '', description: '' });
+  const travellerOptions = {
+    anchor: deviceIn(MADRID),
+    position: MADRID,
+    stored: { snapshot: buildSnapshot(LONDON_WEEK, { anchor: deviceIn(LONDON) }) },
+  };
+
+  it('loads around the current position, not the snapshot’s', async () => {
+    const api = createFakeFixturesApi();
+    const sendResponses = api.delayRequests();
+    const stored = { ...travellerOptions.stored, filter: buildFilter({ radiusKm: 200 }) };
+    await renderApp({ ...travellerOptions, stored, api });
+
+    await press('14 days');
+    await runAndSettle(sendResponses);
+
+    expect(listMatches()).toEqual(['Real Madrid v Sevilla']);
+  });
+
+  it('measures "From you" from the current position', async () => {
+    await renderOffline(travellerOptions);
+
+    await pressPins(EMIRATES);
+
+    expect(screen.getByText('1,269 km')).toBeOnTheScreen();
+  });
+
+  it('narrows the distance after the snapshot’s custom dates have expired', async () => {
+    const filter = buildCustomFilter('2027-01-16', '2027-01-17');
+    const stored = { filter, snapshot: buildSnapshot(LONDON_WEEK, { filter }) };
+    await renderOffline({ stored, now: '2027-01-20T10:00:00Z' });
+
+    await applyDistance(25);
+
+    expect(listMatches()).toEqual(['Arsenal v Chelsea', 'Charlton v Millwall']);
+  });
+
+  it('keeps a competition filter that is deselected and selected again', async () => {
+    const filter = buildFilter({ competitionIds: [ARSENAL_CHELSEA.competition.id] });
+    await renderOffline({
+      stored: { filter, snapshot: buildSnapshot([ARSENAL_CHELSEA], { filter }) },
+    });
+    await press('Filters');
+
+    await pressRow('Premier League');
+    await pressRow('Premier League');
+    await press('Apply');
+
+    expect(listMatches()).toEqual(['Arsenal v Chelsea']);
+  });
+});
+
+describe('earlier responses', () => {
+  it('are marked as saved details on a stadium that goes offline', async () => {
+    const app = await renderApp();
+    await pressPins(EMIRATES);
+
+    await app.setConnected(false);
+
+    expect(
+      screen.getByText('Offline — showing the details saved on this phone.'),
+    ).toBeOnTheScreen();
+  });
+
+  it('are not shown for an unrelated search', async () => {
+    const { api } = await renderApp();
+    await searchFor('London');
+    api.delayRequests();
+
+    await searchFor('Madrid');
+
+    expect(screen.queryByLabelText(/^London, England/)).toBeNull();
+  });
+
+  it('give way in the trip when the Map loads a later version of a saved match', async () => {
+    const { api } = await renderApp({ stored: STORED });
+    const change = { kickoffUtc: '2027-01-17T16:30:00Z', updatedAt: '2027-01-13T09:00:00Z' };
+    api.data.fixtures = [reviseFixture(ARSENAL_CHELSEA, change)];
+
+    await press('14 days');
+
+    expect(screen.getByLabelText('Trip, 1 match has changed')).toBeOnTheScreen();
+  });
+});
+
+it('does not blame the connection for a request that the server refuses', async () => {
+  const api = createFakeFixturesApi();
+  api.failRequests('all', { kind: 'rejected', status: 429 });
+
+  await renderApp({ api });
+
+  expect(screen.getByText(/^Floodlit is busy/)).toBeOnTheScreen();
 });

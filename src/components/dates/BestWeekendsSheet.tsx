@@ -15,7 +15,8 @@ import { IconButton } from '../ui/IconButton';
 import { ListRow } from '../ui/ListRow';
 import { Sheet } from '../ui/Sheet';
 import { SkeletonRows } from '../ui/SkeletonRows';
-import { LoadErrorView, StatusView } from '../ui/StatusView';
+import { StatusView } from '../ui/StatusView';
+import { LoadErrorView } from '../LoadErrorView';
 
 export interface DateSheetProps {
   filter: FilterState;

@@ -17,7 +17,7 @@ import {
   selectDraftDate,
   type RangeDraft,
 } from '../../domain/dateRange';
-import { useMatchDays, useMeta } from '../../hooks/useSeason';
+import { useMatchDays, useSeasonEnd } from '../../hooks/useSeason';
 import { playSelectionHaptic } from '../../services/haptics';
 import { AppText } from '../ui/AppText';
 import { Button, ButtonRow, TextButton } from '../ui/Button';
@@ -35,8 +35,8 @@ export function CalendarSheet({ filter, onSelect, onClose }: DateSheetProps) {
   const { formatDate, formatDateRange } = useFormatter();
   const today = useDeviceState((device) => device.today);
   const { days } = useMatchDays(useSelection().anchor, filter);
-  const lastDate =
-    useMeta().data?.lastSeasonDate ?? addCalendarDays(today, DEFAULT_SEASON_DAY_COUNT);
+  const seasonEnd = useSeasonEnd();
+  const lastDate = seasonEnd.lastDate ?? addCalendarDays(today, DEFAULT_SEASON_DAY_COUNT);
   const hasCustomDates = filter.preset === 'custom' && filter.startDate >= today;
   const [draft, setDraft] = useState<RangeDraft | null>(hasCustomDates ? filter : null);
   const [monthStart, setMonthStart] = useState(getMonthStart(draft?.startDate ?? today));
@@ -70,7 +70,7 @@ export function CalendarSheet({ filter, onSelect, onClose }: DateSheetProps) {
       }
       onClose={onClose}
     >
-      {lastDate < today && <Notice icon="hourglass-outline" message={t('map.seasonOver')} />}
+      {seasonEnd.isSeasonOver && <Notice icon="hourglass-outline" message={t('map.seasonOver')} />}
       <View>
         <View style={styles.monthHeader}>
           <IconButton
@@ -112,7 +112,11 @@ export function CalendarSheet({ filter, onSelect, onClose }: DateSheetProps) {
           variant="secondary"
           onPress={() => setShowsWeekends(true)}
         />
-        <Button label={t('dates.use')} disabled={!range} onPress={() => range && onSelect(range)} />
+        <Button
+          label={t('dates.use')}
+          disabled={!range || range.endDate > lastDate}
+          onPress={() => range && onSelect(range)}
+        />
       </ButtonRow>
     </Sheet>
   );

@@ -1,8 +1,8 @@
 import type { LineString, Polygon, Position } from 'geojson';
 
-import { EARTH_RADIUS_KM } from '../../domain/distance';
+import { EARTH_RADIUS_KM, RADIANS_PER_DEGREE } from '../../domain/distance';
 import type { MapArea } from './mapViewProps';
-import { clamp, MAX_LATITUDE, RADIANS_PER_DEGREE } from './mercator';
+import { clamp, MAX_LATITUDE } from './mercator';
 
 const HALF_CIRCLE_SEGMENT_COUNT = 90;
 

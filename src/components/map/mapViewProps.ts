@@ -1,13 +1,6 @@
 import type { Theme } from '../../config/theme';
 import type { Coordinates } from '../../domain/distance';
-
-export interface MapPin {
-  stadiumId: string;
-  name: string;
-  lat: number;
-  lon: number;
-  matchCount: number;
-}
+import type { StadiumPin } from '../../domain/fixtures';
 
 export interface MapArea {
   center: Coordinates;
@@ -23,7 +16,7 @@ export interface MapViewProps {
   theme: Theme;
   /** Null shows Europe without a circle. */
   area: MapArea | null;
-  pins: MapPin[];
+  pins: StadiumPin[];
   /** The camera fits the circle between these. */
   insets: MapInsets;
   /** The camera refits when area, insets or this number changes. */

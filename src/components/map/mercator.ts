@@ -1,9 +1,8 @@
 import type { Position } from 'geojson';
+import { RADIANS_PER_DEGREE } from '../../domain/distance';
 
 /** Web Mercator ends at this latitude. */
 export const MAX_LATITUDE = 85.051129;
-
-export const RADIANS_PER_DEGREE = Math.PI / 180;
 
 /** A position in a world that is 1 wide and 1 high, measured from its north-west corner. */
 export interface WorldPoint {

@@ -3,7 +3,8 @@ import type { Feature, FeatureCollection, Geometry } from 'geojson';
 import { GLYPH_RANGE_SIZE, GLYPH_RANGE_STARTS } from '../../config/mapStyle';
 import type { Coordinates } from '../../domain/distance';
 import { createAreaGeometry } from './areaGeometry';
-import type { MapArea, MapPin } from './mapViewProps';
+import type { StadiumPin } from '../../domain/fixtures';
+import type { MapArea } from './mapViewProps';
 
 function createFeature(geometry: Geometry, properties: Feature['properties']): Feature {
   return { type: 'Feature', geometry, properties };
@@ -27,7 +28,7 @@ export function formatMapLabel(name: string): string {
   return [...name.normalize('NFC')].filter(hasGlyph).join('').replace(/\s+/g, ' ').trim();
 }
 
-export function createPinData(pins: MapPin[]): FeatureCollection {
+export function createPinData(pins: StadiumPin[]): FeatureCollection {
   return createCollection(
     pins.map((pin) =>
       createFeature(createPoint(pin), {

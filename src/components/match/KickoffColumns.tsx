@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { useFormatter } from '../../context/FormatterContext';
 import type { CalendarDate } from '../../domain/calendarDate';
 import { getStadiumDateTime } from '../../domain/kickoff';
+import { isCalledOff, type DisplayStatus } from '../../domain/matchStatus';
 import type { Match } from '../../domain/model';
 import { AppText } from '../ui/AppText';
 import { Badge } from '../ui/Badge';
-import { isMatchOff, type DisplayStatus } from './matchStatus';
 
 const MAX_COLUMN_FONT_SCALE = 1.4;
 
@@ -21,7 +21,7 @@ interface KickoffTimeProps {
 export function KickoffTime({ match, status, isDimmed, isLeading }: KickoffTimeProps) {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const isOff = isMatchOff(status);
+  const isOff = isCalledOff(status);
   return (
     <View
       style={

@@ -5,6 +5,7 @@ import { spacing } from '../../config/theme';
 import { useDeviceState } from '../../context/AppContext';
 import { useFormatter } from '../../context/FormatterContext';
 import { getStadiumDateTime, hasEnded } from '../../domain/kickoff';
+import { getDisplayStatus } from '../../domain/matchStatus';
 import type { Club, Fixture } from '../../domain/model';
 import { useOpenMatch } from '../../hooks/useMatch';
 import { useIsInTrip } from '../../hooks/useTrip';
@@ -15,13 +16,13 @@ import { Badge, type BadgeProps } from '../ui/Badge';
 import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
 import { KickoffDate, KickoffTime } from './KickoffColumns';
-import { getDisplayStatus, getStatusBadge } from './matchStatus';
+import { getStatusBadge } from './statusBadge';
 
 export interface MatchRowProps {
   fixture: Fixture;
   /** The heading above the row: the row adds what that heading leaves out of the date. */
   heading: 'day' | 'month' | 'none';
-  /** A distance or city, shown under a day heading. */
+  /** A distance or city. It follows the details unless the heading is a day. */
   trailingText?: string;
   badge?: BadgeProps;
   /** A line under the details. */
@@ -110,7 +111,11 @@ export const MatchRow = memo(function MatchRow({
           </View>
         </View>
         <AppText variant="footnote" color="textSecondary" numberOfLines={2}>
-          {joinDetails(competition.name, !hidesStadium && stadium.name)}
+          {joinDetails(
+            competition.name,
+            !hidesStadium && stadium.name,
+            heading !== 'day' && trailingText,
+          )}
         </AppText>
         {(shownBadge || note) && (
           <View style={styles.noteLine}>

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { SeasonDetail } from '../../hooks/useSeasonDetail';
+import { OfflineNotice } from '../ui/Notice';
 import { SkeletonRows } from '../ui/SkeletonRows';
 import { StatusView } from '../ui/StatusView';
 
@@ -9,4 +10,14 @@ export function SeasonListStatus({ season }: { season: SeasonDetail<unknown> }) 
   if (season.listState === 'loading') return <SkeletonRows layout="match" rowCount={3} />;
   if (season.listState === 'partial' || season.sections.length > 0) return null;
   return <StatusView icon="calendar-clear-outline" message={t('stadium.noFixtures')} isCompact />;
+}
+
+export function SeasonOfflineNotice({ season }: { season: SeasonDetail<unknown> }) {
+  const { t } = useTranslation();
+  if (!season.isOffline) return null;
+  return (
+    <OfflineNotice
+      message={t(season.listState === 'partial' ? 'stadium.partial' : 'match.offline')}
+    />
+  );
 }

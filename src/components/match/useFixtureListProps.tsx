@@ -27,7 +27,11 @@ export function useFixtureListProps(heading: 'day' | 'month', { hidesStadium = f
             <MatchRow
               fixture={item}
               heading={heading}
-              trailingText={item.distanceKm === null ? undefined : formatDistance(item.distanceKm)}
+              trailingText={
+                item.distanceKm === null || hidesStadium
+                  ? undefined
+                  : formatDistance(item.distanceKm)
+              }
               hidesStadium={hidesStadium}
             />
           </CardSlice>

@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { useServices } from '../../context/AppContext';
 import { useFormatter } from '../../context/FormatterContext';
 import { useSelection } from '../../context/SelectionContext';
 import type { Stadium } from '../../domain/model';
 import { useDriveMinutesFromAnchor } from '../../hooks/useDriveMinutes';
 import { useSystemActions } from '../../hooks/useSystemActions';
-import { buildDirectionsUrl, type NavigationAppId } from '../../services/navigationApps';
+import type { NavigationAppId } from '../../services/navigationApps';
 import { Button } from '../ui/Button';
 import { RowGroup } from '../ui/Card';
 import { ListRow } from '../ui/ListRow';
@@ -26,20 +25,19 @@ interface DirectionsSheetProps {
 
 export function DirectionsSheet({ stadium, appIds, onClose }: DirectionsSheetProps) {
   const { t } = useTranslation();
-  const { system, telemetry } = useServices();
   const { formatDuration } = useFormatter();
-  const { anchor } = useSelection();
-  const { openUrl, copyCoordinates } = useSystemActions();
+  const { origin } = useSelection();
+  const { openDirections, copyCoordinates } = useSystemActions();
   const { data: driveMinutes, isLoading } = useDriveMinutesFromAnchor(
-    appIds.length > 0 ? anchor : null,
+    appIds.length > 0 ? origin : null,
     stadium,
   );
 
   function describeOrigin(): string {
     if (appIds.length === 0) return stadium.name;
-    if (!anchor) return t('directions.fromUnknown');
-    if (anchor.type === 'device') return t('directions.fromYou');
-    return t('directions.fromPlace', { place: anchor.label });
+    if (!origin) return t('directions.fromUnknown');
+    if (origin.type === 'device') return t('directions.fromYou');
+    return t('directions.fromPlace', { place: origin.label });
   }
 
   function describeDriveTime(): string {
@@ -50,9 +48,7 @@ export function DirectionsSheet({ stadium, appIds, onClose }: DirectionsSheetPro
   }
 
   function openApp(appId: NavigationAppId): void {
-    void telemetry.track({ name: 'directions_opened', navigationApp: appId });
-    const origin = anchor?.type === 'place' ? anchor : null;
-    openUrl(buildDirectionsUrl(appId, system.platform, stadium, origin));
+    openDirections(appId, stadium, origin);
     onClose();
   }
 

@@ -1,11 +1,9 @@
 import type { PropsWithChildren } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { radii, spacing } from '../../config/theme';
 import { createThemedStyles } from '../../context/ThemeContext';
-import { getFailureKind } from '../../services/api/fixturesApi';
 import { AppText } from './AppText';
-import { Button, ButtonRow } from './Button';
+import { ButtonRow } from './Button';
 import { Icon, type IconName } from './Icon';
 
 const MIN_HEIGHT_FOR_COMPACT_ICON = 700;
@@ -58,27 +56,6 @@ export function StatusView({
         </View>
       )}
     </View>
-  );
-}
-
-interface LoadErrorViewProps {
-  error: unknown;
-  onRetry: () => void;
-  isCompact?: boolean;
-}
-
-export function LoadErrorView({ error, onRetry, isCompact }: LoadErrorViewProps) {
-  const { t } = useTranslation();
-  const cause = getFailureKind(error) === 'rejected' ? 'rejected' : 'unreachable';
-  return (
-    <StatusView
-      icon={cause === 'rejected' ? 'alert-circle-outline' : 'cloud-offline-outline'}
-      title={t(`errors.${cause}Title`)}
-      message={t(`errors.${cause}Message`)}
-      isCompact={isCompact}
-    >
-      <Button label={t('common.retry')} onPress={onRetry} />
-    </StatusView>
   );
 }
 

@@ -1,22 +1,19 @@
-import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet, View } from 'react-native';
 import { ClubBadge } from '../../components/club/ClubBadge';
 import { WebsiteButton } from '../../components/club/WebsiteButton';
 import { DetailFallback } from '../../components/DetailFallback';
-import { SeasonListStatus } from '../../components/match/SeasonListStatus';
+import { SeasonListStatus, SeasonOfflineNotice } from '../../components/match/SeasonListStatus';
 import { useFixtureListProps } from '../../components/match/useFixtureListProps';
 import { NearbyMatchesRow } from '../../components/stadium/NearbyMatchesRow';
 import { StadiumRow } from '../../components/stadium/StadiumRow';
 import { RowGroup } from '../../components/ui/Card';
 import { ListRow } from '../../components/ui/ListRow';
-import { OfflineNotice } from '../../components/ui/Notice';
 import { Screen, ScreenHeader, useContentStyle } from '../../components/ui/Screen';
 import { spacing } from '../../config/theme';
 import { useClubDetail } from '../../hooks/useSeasonDetail';
 import type { RootScreenProps } from '../../navigation/routes';
 
 export function ClubScreen({ route }: RootScreenProps<'Club'>) {
-  const { t } = useTranslation();
   const season = useClubDetail(route.params.clubId);
   const listProps = useFixtureListProps('month');
   const contentStyle = useContentStyle();
@@ -45,7 +42,7 @@ export function ClubScreen({ route }: RootScreenProps<'Club'>) {
               {homeStadium && <StadiumRow stadium={homeStadium} />}
               {homeStadium && <NearbyMatchesRow stadium={homeStadium} />}
             </RowGroup>
-            {season.listState === 'partial' && <OfflineNotice message={t('stadium.partial')} />}
+            <SeasonOfflineNotice season={season} />
           </View>
         }
         ListFooterComponent={<SeasonListStatus season={season} />}

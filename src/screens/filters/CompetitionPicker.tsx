@@ -9,7 +9,8 @@ import { useContentStyle } from '../../components/ui/Screen';
 import { Section } from '../../components/ui/Section';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';
 import { SkeletonRows } from '../../components/ui/SkeletonRows';
-import { LoadErrorView, StatusView } from '../../components/ui/StatusView';
+import { StatusView } from '../../components/ui/StatusView';
+import { LoadErrorView } from '../../components/LoadErrorView';
 import { TextField } from '../../components/ui/TextField';
 import { spacing } from '../../config/theme';
 import { useFormatter } from '../../context/FormatterContext';
@@ -17,24 +18,25 @@ import { useSelection } from '../../context/SelectionContext';
 import {
   groupByCountry,
   groupByName,
-  isTicked,
-  setTicked,
+  isSelected,
+  updateSelectedIds,
   type CompetitionGroup,
-  type TickedIds,
+  type SelectedIds,
 } from '../../domain/competitions';
 import type { FilterState } from '../../domain/filter';
 import type { Competition } from '../../domain/model';
 import { matchesQuery } from '../../domain/textMatch';
 import { hasFailed } from '../../hooks/queryStatus';
 import { useCompetitions } from '../../hooks/useSeason';
+import { useSnapshot } from '../../hooks/useSnapshot';
 import { useStoredFixtureSet } from '../../hooks/useStoredFixtureSet';
 import { playSelectionHaptic } from '../../services/haptics';
 import { CompetitionRow } from './CompetitionRow';
 
 interface CompetitionPickerProps {
-  tickedIds: TickedIds;
+  selectedIds: SelectedIds;
   groupBy: FilterState['groupBy'];
-  onTickedIdsChange: (tickedIds: TickedIds) => void;
+  onSelectedIdsChange: (selectedIds: SelectedIds) => void;
   onGroupByChange: (groupBy: FilterState['groupBy']) => void;
 }
 
@@ -57,15 +59,16 @@ function useOfferedCompetitions() {
 
 /** The Filters screen's one scrolling list. Its children are the sections above the competitions. */
 export function CompetitionPicker({
-  tickedIds,
+  selectedIds,
   groupBy,
-  onTickedIdsChange,
+  onSelectedIdsChange,
   onGroupByChange,
   children,
 }: PropsWithChildren<CompetitionPickerProps>) {
   const { t } = useTranslation();
   const { getAssociationName } = useFormatter();
   const { competitions, isOffline, query } = useOfferedCompetitions();
+  const { snapshot } = useSnapshot();
   const [searchText, setSearchText] = useState('');
   const [sectionsHeight, setSectionsHeight] = useState(0);
   const listRef = useRef<SectionList<Competition, CompetitionGroup>>(null);
@@ -77,11 +80,17 @@ export function CompetitionPicker({
     return groupBy === 'country' ? groupByCountry(hits, getAssociationName) : groupByName(hits);
   }, [competitions, searchText, groupBy, getAssociationName]);
 
-  const areAllTicked = (group: Competition[]) => group.every(({ id }) => isTicked(tickedIds, id));
+  const areAllSelected = (group: Competition[]) =>
+    group.every(({ id }) => isSelected(selectedIds, id));
 
   function toggleGroup(group: Competition[]): void {
     playSelectionHaptic();
-    onTickedIdsChange(setTicked(tickedIds, group, !areAllTicked(group), competitions));
+    const nextIds = updateSelectedIds(selectedIds, group, !areAllSelected(group), competitions);
+    // Offline, the list of a filtered snapshot is not the list of all competitions.
+    const isListFiltered = isOffline && !!snapshot?.request.competitionIds.length;
+    onSelectedIdsChange(
+      nextIds === 'all' && isListFiltered ? competitions.map(({ id }) => id) : nextIds,
+    );
   }
 
   /** Keeps the search results above the keyboard. */
@@ -90,7 +99,7 @@ export function CompetitionPicker({
   }
 
   function renderGroupToggle(group: Competition[], groupName: string) {
-    const isComplete = areAllTicked(group);
+    const isComplete = areAllSelected(group);
     return (
       <TextButton
         label={t(isComplete ? 'filters.clearSelection' : 'filters.selectAll')}
@@ -176,7 +185,7 @@ export function CompetitionPicker({
           <CardSlice index={index} count={section.data.length}>
             <CompetitionRow
               competition={item}
-              isTicked={isTicked(tickedIds, item.id)}
+              isSelected={isSelected(selectedIds, item.id)}
               showsCountry={groupBy === 'name'}
               onToggle={() => toggleGroup([item])}
             />

@@ -7,14 +7,14 @@ import { joinDetails } from '../../i18n/formatter';
 
 interface CompetitionRowProps {
   competition: Competition;
-  isTicked: boolean;
+  isSelected: boolean;
   showsCountry: boolean;
   onToggle: () => void;
 }
 
 export function CompetitionRow({
   competition,
-  isTicked,
+  isSelected,
   showsCountry,
   onToggle,
 }: CompetitionRowProps) {
@@ -25,7 +25,7 @@ export function CompetitionRow({
   return (
     <ListRow
       role="checkbox"
-      aria-checked={isTicked}
+      aria-checked={isSelected}
       title={name}
       subtitle={joinDetails(
         showsCountry ? getAssociationName(competition) : level,
@@ -33,9 +33,9 @@ export function CompetitionRow({
       )}
       trailing={
         <Icon
-          name={isTicked ? 'checkmark-circle' : 'ellipse-outline'}
+          name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
           size={24}
-          color={isTicked ? 'primary' : 'textSecondary'}
+          color={isSelected ? 'primary' : 'textSecondary'}
         />
       }
       onPress={onToggle}

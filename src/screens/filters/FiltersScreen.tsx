@@ -18,14 +18,14 @@ export function FiltersScreen({ navigation }: RootScreenProps<'Filters'>) {
   const { filter, updateFilter } = useSelection();
   const today = useDeviceState((device) => device.today);
   const [draft, setDraft] = useState(filter);
-  // Empty `competitionIds` means all, so "none ticked" needs its own state.
-  const [isNoneTicked, setIsNoneTicked] = useState(false);
+  // Empty `competitionIds` means all, so "none selected" needs its own state.
+  const [isSelectionEmpty, setIsSelectionEmpty] = useState(false);
 
   const updateDraft = (change: Partial<FilterState>) => setDraft({ ...draft, ...change });
 
   function reset(): void {
     setDraft({ ...createDefaultFilter(today), groupBy: draft.groupBy });
-    setIsNoneTicked(false);
+    setIsSelectionEmpty(false);
   }
 
   function apply(): void {
@@ -33,7 +33,8 @@ export function FiltersScreen({ navigation }: RootScreenProps<'Filters'>) {
     navigation.goBack();
   }
 
-  const tickedIds = draft.competitionIds.length > 0 || isNoneTicked ? draft.competitionIds : 'all';
+  const selectedIds =
+    draft.competitionIds.length > 0 || isSelectionEmpty ? draft.competitionIds : 'all';
 
   return (
     <Screen>
@@ -49,10 +50,10 @@ export function FiltersScreen({ navigation }: RootScreenProps<'Filters'>) {
         }
       />
       <CompetitionPicker
-        tickedIds={tickedIds}
+        selectedIds={selectedIds}
         groupBy={draft.groupBy}
-        onTickedIdsChange={(ids) => {
-          setIsNoneTicked(ids !== 'all' && ids.length === 0);
+        onSelectedIdsChange={(ids) => {
+          setIsSelectionEmpty(ids !== 'all' && ids.length === 0);
           updateDraft({ competitionIds: ids === 'all' ? [] : ids });
         }}
         onGroupByChange={(groupBy) => updateDraft({ groupBy })}
@@ -64,12 +65,14 @@ export function FiltersScreen({ navigation }: RootScreenProps<'Filters'>) {
         />
       </CompetitionPicker>
       <ScreenFooter>
-        {isNoneTicked && <AlertText text={t('filters.noneSelected')} color="warning" isCentered />}
+        {isSelectionEmpty && (
+          <AlertText text={t('filters.noneSelected')} color="warning" isCentered />
+        )}
         <ButtonRow>
           <Button label={t('filters.reset')} variant="secondary" onPress={reset} />
           <Button
             label={t('filters.apply')}
-            disabled={isNoneTicked}
+            disabled={isSelectionEmpty}
             onPress={apply}
             style={styles.apply}
           />

@@ -1,18 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 import { Button } from '../../components/ui/Button';
 import { SkeletonRows } from '../../components/ui/SkeletonRows';
 import { StatusView } from '../../components/ui/StatusView';
-import { useDeviceState, useServices } from '../../context/AppContext';
+import { useDeviceState } from '../../context/AppContext';
 import { useFormatter } from '../../context/FormatterContext';
 import { useSelection } from '../../context/SelectionContext';
 import { createCustomDates, MAX_RADIUS_KM } from '../../domain/filter';
 import { findAlternatives } from '../../domain/fixtureCounts';
 import type { Anchor } from '../../domain/model';
-import { useFixtureCounts, useMeta } from '../../hooks/useSeason';
+import { useFixtureCounts, useSeasonEnd } from '../../hooks/useSeason';
+import { useSnapshot } from '../../hooks/useSnapshot';
 import { useOpenTab } from '../../hooks/useTabNavigation';
 import type { RootNavigation } from '../../navigation/routes';
+import { getFailureKind } from '../../services/api/fixturesApi';
 
 /** Why the list has no rows, and what to do next. */
 export function EmptyMatchList({ isLocating }: { isLocating: boolean }) {
@@ -36,10 +37,15 @@ export function EmptyMatchList({ isLocating }: { isLocating: boolean }) {
 
 function NeedsConnection() {
   const { t } = useTranslation();
-  const snapshot = useStore(useServices().stores.snapshot);
-  const { refetch, restoreSnapshot, isFetching } = useSelection();
+  const { snapshot } = useSnapshot();
+  const { refetch, restoreSnapshot, isFetching, loadError } = useSelection();
+  const isRejected = getFailureKind(loadError) === 'rejected';
   return (
-    <StatusView icon="cloud-offline-outline" message={t('map.needsConnection')} isCompact>
+    <StatusView
+      icon={isRejected ? 'alert-circle-outline' : 'cloud-offline-outline'}
+      message={t(isRejected ? 'errors.rejectedMessage' : 'map.needsConnection')}
+      isCompact
+    >
       <Button label={t('common.retry')} disabled={isFetching} onPress={refetch} />
       {snapshot && (
         <Button
@@ -58,7 +64,7 @@ function NoMatches({ anchor }: { anchor: Anchor }) {
   const { formatDate, formatDistance } = useFormatter();
   const { filter, updateFilter } = useSelection();
   const today = useDeviceState((device) => device.today);
-  const meta = useMeta().data;
+  const { isSeasonOver } = useSeasonEnd();
   // The widest radius tells both what a wider distance and what other dates would find.
   const counts = useFixtureCounts(anchor, { ...filter, radiusKm: MAX_RADIUS_KM }).data;
   const alternatives = counts && findAlternatives(counts, { anchor, filter }, today);
@@ -66,7 +72,7 @@ function NoMatches({ anchor }: { anchor: Anchor }) {
   const hasCompetitionFilter = filter.competitionIds.length > 0;
   const isRadiusUncovered = dates === null && !hasCompetitionFilter;
 
-  if (meta && (meta.lastSeasonDate === null || meta.lastSeasonDate < today)) {
+  if (isSeasonOver) {
     return <StatusView icon="hourglass-outline" message={t('map.seasonOver')} isCompact />;
   }
   if (alternatives?.isCovered === false && !hasCompetitionFilter) {

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { MapPin } from '../../components/map/mapViewProps';
 import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
 import { RowGroup } from '../../components/ui/Card';
@@ -12,10 +11,11 @@ import { spacing } from '../../config/theme';
 import { useServices } from '../../context/AppContext';
 import { useSelection } from '../../context/SelectionContext';
 import { createThemedStyles, useTheme } from '../../context/ThemeContext';
+import type { StadiumPin } from '../../domain/fixtures';
 import type { RootNavigation } from '../../navigation/routes';
 
 interface MapCanvasProps {
-  pins: MapPin[];
+  pins: StadiumPin[];
   topInset: number;
   bottomInset: number;
   cameraResetCount: number;
@@ -29,7 +29,7 @@ export function MapCanvas({ pins, topInset, bottomInset, cameraResetCount }: Map
   const styles = useStyles();
   const { anchor, filter } = useSelection();
   const [hasFailed, setHasFailed] = useState(false);
-  const [overlappingPins, setOverlappingPins] = useState<MapPin[]>([]);
+  const [overlappingPins, setOverlappingPins] = useState<StadiumPin[]>([]);
   const area = useMemo(
     () => anchor && { center: anchor, radiusKm: filter.radiusKm },
     [anchor, filter.radiusKm],
@@ -90,7 +90,7 @@ export function MapCanvas({ pins, topInset, bottomInset, cameraResetCount }: Map
 }
 
 interface StadiumChooserProps {
-  pins: MapPin[];
+  pins: StadiumPin[];
   onSelect: (stadiumId: string) => void;
   onClose: () => void;
 }

@@ -28,7 +28,7 @@ interface MapFooterProps {
   onLocate: () => void;
 }
 
-/** Rides on the sheet's top edge. */
+/** Follows `sheetTop`. */
 export function MapFooter({ sheetTop, minTop, isLocating, onLocate }: MapFooterProps) {
   const { t } = useTranslation();
   const styles = useStyles();

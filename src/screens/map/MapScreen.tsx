@@ -43,7 +43,7 @@ export function MapScreen() {
   });
   useEffect(() => handleLaunch(), []);
 
-  async function centreOnDevice(): Promise<void> {
+  async function centerOnDevice(): Promise<void> {
     await requestDeviceAnchor();
     setCameraResetCount((count) => count + 1);
   }
@@ -68,7 +68,7 @@ export function MapScreen() {
       />
       {isFirstLaunch ? (
         <FirstLaunchCard
-          onUseLocation={() => answerFirstLaunch(centreOnDevice)}
+          onUseLocation={() => answerFirstLaunch(centerOnDevice)}
           onSearch={() => answerFirstLaunch(() => openTab('Search'))}
         />
       ) : (
@@ -78,7 +78,7 @@ export function MapScreen() {
             sheetTop={sheetTop}
             minTop={screenHeight - restingSheetHeight}
             isLocating={isLocating}
-            onLocate={() => void centreOnDevice()}
+            onLocate={() => void centerOnDevice()}
           />
           {screenHeight > 0 && (
             <MatchSheet

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { isMatchOff, type DisplayStatus } from '../../components/match/matchStatus';
 import { AppText } from '../../components/ui/AppText';
 import { Badge } from '../../components/ui/Badge';
 import { RowGroup } from '../../components/ui/Card';
@@ -9,6 +8,7 @@ import { useDeviceState } from '../../context/AppContext';
 import { useFormatter } from '../../context/FormatterContext';
 import { createThemedStyles } from '../../context/ThemeContext';
 import { getKickoffMs, getStadiumDateTime } from '../../domain/kickoff';
+import { isCalledOff, type DisplayStatus } from '../../domain/matchStatus';
 import type { Fixture } from '../../domain/model';
 import { getTimeZoneCity, toDeviceDateTime } from '../../domain/timeZone';
 import { joinDetails } from '../../i18n/formatter';
@@ -19,7 +19,7 @@ export function KickoffCard({ fixture, status }: { fixture: Fixture; status: Dis
   const { formatDate, formatTime, uses24HourClock } = useFormatter();
   const deviceTimeZone = useDeviceState((device) => device.timeZone);
   const { match, stadium } = fixture;
-  const isOff = isMatchOff(status);
+  const isOff = isCalledOff(status);
   const isTbc = status === 'scheduled' && !match.kickoffConfirmed;
 
   const stadiumClock = { dateTime: getStadiumDateTime(match), city: stadium.city };

@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { ClubBadge } from '../../components/club/ClubBadge';
 import { DetailFallback } from '../../components/DetailFallback';
-import { getDisplayStatus } from '../../components/match/matchStatus';
 import { DirectionsButton } from '../../components/stadium/DirectionsButton';
 import { StadiumRow } from '../../components/stadium/StadiumRow';
 import { Button, ButtonRow } from '../../components/ui/Button';
@@ -18,6 +17,7 @@ import { spacing } from '../../config/theme';
 import { useFormatter } from '../../context/FormatterContext';
 import { useSelection } from '../../context/SelectionContext';
 import { calculateDistanceKm } from '../../domain/distance';
+import { getDisplayStatus } from '../../domain/matchStatus';
 import type { Fixture } from '../../domain/model';
 import { useIsOffline } from '../../hooks/queryStatus';
 import { useMatch } from '../../hooks/useMatch';
@@ -35,7 +35,7 @@ const COLLAPSE_OFFSET = 12;
 export function MatchDetailScreen({ route }: RootScreenProps<'MatchDetail'>) {
   const { t } = useTranslation();
   const { formatTeams, formatDistance } = useFormatter();
-  const { anchor } = useSelection();
+  const { origin } = useSelection();
   const { addToCalendar } = useSystemActions();
   const query = useMatch(route.params.matchId);
   const isOffline = useIsOffline(query);
@@ -73,7 +73,7 @@ export function MatchDetailScreen({ route }: RootScreenProps<'MatchDetail'>) {
             <StadiumRow
               stadium={stadium}
               distanceText={
-                anchor ? formatDistance(calculateDistanceKm(anchor, stadium)) : undefined
+                origin ? formatDistance(calculateDistanceKm(origin, stadium)) : undefined
               }
             />
           </Card>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ClubBadge, getClubColor } from '../../components/club/ClubBadge';
-import { getStatusBadge, type DisplayStatus } from '../../components/match/matchStatus';
+import { getStatusBadge } from '../../components/match/statusBadge';
 import { AppText } from '../../components/ui/AppText';
 import { Badge } from '../../components/ui/Badge';
 import { HEADER_BAR_HEIGHT } from '../../components/ui/CollapsingHeader';
@@ -11,6 +11,7 @@ import { artworkColors, radii, spacing, TOUCH_TARGET_SIZE } from '../../config/t
 import { useFormatter } from '../../context/FormatterContext';
 import { useTheme } from '../../context/ThemeContext';
 import { ensureContrast } from '../../domain/color';
+import type { DisplayStatus } from '../../domain/matchStatus';
 import type { Club, Fixture } from '../../domain/model';
 
 const { dark, light } = artworkColors;

@@ -1,27 +1,27 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 import { AppText } from '../../components/ui/AppText';
 import { Button, ButtonRow } from '../../components/ui/Button';
 import { Dialog } from '../../components/ui/Dialog';
 import { ListRow } from '../../components/ui/ListRow';
 import { showToast } from '../../components/ui/toast';
-import { useDeviceState, useServices } from '../../context/AppContext';
+import { useDeviceState } from '../../context/AppContext';
 import { useFormatter } from '../../context/FormatterContext';
 import { listViewFixtures, createOriginalView } from '../../domain/snapshot';
+import { useSnapshot } from '../../hooks/useSnapshot';
 
 export function ClearOfflineDataRow() {
   const { t } = useTranslation();
-  const { stores } = useServices();
+
   const { formatRelativeTime } = useFormatter();
-  const snapshot = useStore(stores.snapshot);
+  const { snapshot, clearSnapshot } = useSnapshot();
   const nowMs = useDeviceState((device) => device.nowMs);
   const [isConfirming, setIsConfirming] = useState(false);
   const closeDialog = () => setIsConfirming(false);
 
-  async function clearSnapshot(): Promise<void> {
+  async function confirmClear(): Promise<void> {
     closeDialog();
-    const isCleared = await stores.snapshot.update(() => null);
+    const isCleared = await clearSnapshot();
     showToast(t(isCleared ? 'settings.offlineCleared' : 'common.saveFailed'));
   }
 
@@ -47,7 +47,7 @@ export function ClearOfflineDataRow() {
           <AppText color="textSecondary">{t('settings.clearOfflineMessage')}</AppText>
           <ButtonRow>
             <Button label={t('common.cancel')} variant="secondary" onPress={closeDialog} />
-            <Button label={t('common.clear')} onPress={() => void clearSnapshot()} />
+            <Button label={t('common.clear')} onPress={() => void confirmClear()} />
           </ButtonRow>
         </Dialog>
       )}

@@ -15,6 +15,7 @@ import { ClearOfflineDataRow } from './ClearOfflineDataRow';
 
 const THEMES = ['system', 'light', 'dark'] as const;
 const UNITS = ['km', 'mi'] as const;
+/** `activeThumbColor` is react-native-web's name for the thumb's colour while the switch is on. */
 const SWITCH_THUMB_PROPS = {
   thumbColor: artworkColors.light,
   activeThumbColor: artworkColors.light,

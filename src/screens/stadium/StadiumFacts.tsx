@@ -21,19 +21,19 @@ export function StadiumFacts({ stadium, matchCount }: StadiumFactsProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatNumber, formatDistance } = useFormatter();
-  const { anchor } = useSelection();
+  const { origin } = useSelection();
   const formatCount = (count: number | null) =>
     count === null ? UNKNOWN_VALUE : formatNumber(count);
-  const distanceKm = anchor ? calculateDistanceKm(anchor, stadium) : 0;
+  const distanceKm = origin ? calculateDistanceKm(origin, stadium) : 0;
 
   const facts = [
     { label: t('stadium.capacity'), value: formatCount(stadium.capacity) },
-    anchor &&
+    origin &&
       distanceKm > 0 && {
         label:
-          anchor.type === 'device'
+          origin.type === 'device'
             ? t('stadium.fromYou')
-            : t('stadium.fromPlace', { place: anchor.label }),
+            : t('stadium.fromPlace', { place: origin.label }),
         value: formatDistance(distanceKm),
       },
     { label: t('stadium.matchesLeft'), value: formatCount(matchCount) },

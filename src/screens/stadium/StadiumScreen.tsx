@@ -4,7 +4,7 @@ import { SectionList, StyleSheet, View } from 'react-native';
 import { ClubBadge, getClubColor } from '../../components/club/ClubBadge';
 import { WebsiteButton } from '../../components/club/WebsiteButton';
 import { DetailFallback } from '../../components/DetailFallback';
-import { SeasonListStatus } from '../../components/match/SeasonListStatus';
+import { SeasonListStatus, SeasonOfflineNotice } from '../../components/match/SeasonListStatus';
 import { useFixtureListProps } from '../../components/match/useFixtureListProps';
 import { DirectionsButton } from '../../components/stadium/DirectionsButton';
 import { NearbyMatchesRow } from '../../components/stadium/NearbyMatchesRow';
@@ -13,7 +13,6 @@ import { Button, ButtonRow } from '../../components/ui/Button';
 import { Card, RowGroup } from '../../components/ui/Card';
 import { CollapsingHeader, useHeaderCollapse } from '../../components/ui/CollapsingHeader';
 import { ListRow } from '../../components/ui/ListRow';
-import { OfflineNotice } from '../../components/ui/Notice';
 import { useContentStyle } from '../../components/ui/Screen';
 import { Section } from '../../components/ui/Section';
 import { spacing } from '../../config/theme';
@@ -50,7 +49,7 @@ function StadiumContent({ stadiumId }: { stadiumId: string }) {
         {...scrollProps}
         sections={season.sections}
         contentContainerStyle={contentStyle}
-        ListHeaderComponent={<StadiumSummary detail={detail} listState={season.listState} />}
+        ListHeaderComponent={<StadiumSummary detail={detail} season={season} />}
         ListFooterComponent={<SeasonListStatus season={season} />}
       />
     </View>
@@ -59,10 +58,10 @@ function StadiumContent({ stadiumId }: { stadiumId: string }) {
 
 interface StadiumSummaryProps {
   detail: StadiumDetail;
-  listState: SeasonDetail<StadiumDetail>['listState'];
+  season: SeasonDetail<StadiumDetail>;
 }
 
-function StadiumSummary({ detail, listState }: StadiumSummaryProps) {
+function StadiumSummary({ detail, season }: StadiumSummaryProps) {
   const { t } = useTranslation();
   const { getCountryName } = useFormatter();
   const { shareStadium } = useSystemActions();
@@ -81,7 +80,7 @@ function StadiumSummary({ detail, listState }: StadiumSummaryProps) {
       </View>
       <StadiumFacts
         stadium={stadium}
-        matchCount={listState === 'complete' ? scheduledCount : null}
+        matchCount={season.listState === 'complete' ? scheduledCount : null}
       />
       <ButtonRow>
         <DirectionsButton stadium={stadium} variant="primary" />
@@ -96,7 +95,7 @@ function StadiumSummary({ detail, listState }: StadiumSummaryProps) {
       <Card>
         <NearbyMatchesRow stadium={stadium} />
       </Card>
-      {listState === 'partial' && <OfflineNotice message={t('stadium.partial')} />}
+      <SeasonOfflineNotice season={season} />
     </View>
   );
 }

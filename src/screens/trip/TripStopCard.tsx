@@ -1,18 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useStore } from 'zustand';
 import { describeLeg, getVerdictBadge } from '../../components/match/legText';
 import { AppText } from '../../components/ui/AppText';
 import { Badge } from '../../components/ui/Badge';
 import { Card } from '../../components/ui/Card';
 import { Icon } from '../../components/ui/Icon';
 import { spacing } from '../../config/theme';
-import { useServices } from '../../context/AppContext';
 import { useFormatter } from '../../context/FormatterContext';
 import { createThemedStyles } from '../../context/ThemeContext';
 import type { Fixture } from '../../domain/model';
-import { getRouteKey, type TripStop } from '../../domain/trip';
-import { createTripLeg } from '../../domain/tripLeg';
+import type { TripStop } from '../../domain/trip';
+import { useTripLeg } from '../../hooks/useTrip';
 import { TripMatchRow } from './TripMatchRow';
 
 /** A saved match, under the journey that leads to it. */
@@ -33,11 +31,7 @@ function Leg({ from, to }: { from: Fixture; to: Fixture }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const formatter = useFormatter();
-  const driveMinutes = useStore(
-    useServices().stores.driveTimes,
-    (driveTimes) => driveTimes[getRouteKey(from.stadium, to.stadium)] ?? null,
-  );
-  const leg = createTripLeg(from, to, driveMinutes);
+  const leg = useTripLeg(from, to);
   const badge = getVerdictBadge(leg, t);
 
   return (

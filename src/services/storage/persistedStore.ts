@@ -17,6 +17,8 @@ export interface PersistedStore<Value> extends Pick<
   flush(): Promise<boolean>;
   /** Deletes the stored copy to free its space. The value stays in memory. */
   evict(): Promise<void>;
+  /** False when the stored value could not be read, and so must not be overwritten. */
+  isWritable: boolean;
 }
 
 export async function loadPersistedStore<Value>(
@@ -70,6 +72,7 @@ export async function loadPersistedStore<Value>(
       return flush();
     },
     flush,
+    isWritable,
     evict: () => enqueueWrite(() => storage.removeItem(storedValue.key).catch(() => undefined)),
   };
 }

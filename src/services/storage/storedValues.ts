@@ -53,6 +53,13 @@ export const STORED_SETTINGS: StoredValue<Settings> = {
   key: 'settings',
   version: 1,
   schema: settingsSchema,
+  // An unreadable analytics switch may have been off.
+  recoverySchema: v.object({
+    theme: v.fallback(settingsSchema.entries.theme, DEFAULT_SETTINGS.theme),
+    unit: v.fallback(settingsSchema.entries.unit, DEFAULT_SETTINGS.unit),
+    analyticsEnabled: v.fallback(v.boolean(), false),
+    locationPrompted: v.fallback(v.boolean(), false),
+  }),
 };
 
 const anchorSchema = v.object({

@@ -70,12 +70,32 @@ describe('reading', () => {
     ['is not JSON', () => storage.values.set('settings', '{"version":1,')],
     ['has no version', () => storage.values.set('settings', JSON.stringify(VALUES.settings))],
     ['has an unknown version', () => overwriteValue('settings', VALUES.settings, 2)],
-    ['has an invalid field', () => overwriteValue('settings', { ...VALUES.settings, unit: 'nm' })],
+
     ['cannot be read', () => storage.unreadableKeys.add('settings')],
   ])('resets only the value that %s', async (_, corruptSettings) => {
     corruptSettings();
 
     expect(await readValues()).toEqual({ ...VALUES, settings: DEFAULT_SETTINGS });
+  });
+
+  it('keeps the other settings when one is invalid', async () => {
+    overwriteValue('settings', { ...VALUES.settings, unit: 'nm' });
+
+    expect((await readValues()).settings).toEqual({ ...VALUES.settings, unit: 'km' });
+  });
+
+  it('treats an invalid analytics switch as off', async () => {
+    overwriteValue('settings', { ...VALUES.settings, analyticsEnabled: 'yes' });
+
+    expect((await readValues()).settings.analyticsEnabled).toBe(false);
+  });
+
+  it('keeps the snapshot when a save fails because the value could not be read', async () => {
+    storage.unreadableKeys.add('savedPlaces');
+
+    await (await openStores()).places.update(() => VALUES.places);
+
+    expect((await readValues()).snapshot).toEqual(VALUES.snapshot);
   });
 
   it.each([

@@ -20,7 +20,7 @@ export async function loadStores(
   );
 
   /**
-   * For what users cannot load again. When a write fails, the snapshot gives up its space; a second
+   * For what users cannot load again. When a write fails, the snapshot is evicted; a second
    * failure is reported.
    */
   async function loadUserStore<Value>(
@@ -32,7 +32,7 @@ export async function loadStores(
       ...store,
       async update(getNextValue) {
         if (await store.update(getNextValue)) return true;
-        await (await snapshotLoad).evict();
+        if (store.isWritable) await (await snapshotLoad).evict();
         const isSaved = await store.flush();
         if (!isSaved) onSaveFailure();
         return isSaved;
