@@ -49,10 +49,11 @@ export function createApp(dependencies: AppDependencies): Express {
   app.use(createRequestLogger(logger));
   app.use(cors({ methods: ['GET', 'POST'], maxAge: 86_400 }));
   app.get('/healthz', createHealthHandler(database));
+  // Serving a stored response costs no more than refusing it, so it is not counted.
+  app.use('/v1', context.cache.serveStored);
   app.use(createRateLimiter(config.requestsPerMinute));
 
   app.use('/stadium', createStadiumPageRoutes(context, config, logger));
-  app.use(context.cache.serveStored);
   app.use('/fonts', createFontRoutes());
   app.use('/.well-known', createAppAssociationRoutes(config));
   app.post(

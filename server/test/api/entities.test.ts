@@ -38,7 +38,14 @@ describe('GET /v1/stadiums/{id}', () => {
 
   it('leaves out an imported tenant that has never had a league fixture', async () => {
     await seedDatabase(pool, {
-      clubs: [{ id: 'dissolved', origin: 'external', home_stadium_id: 'stamford-bridge' }],
+      clubs: [
+        {
+          id: 'dissolved',
+          origin: 'external',
+          league_id: null,
+          home_stadium_id: 'stamford-bridge',
+        },
+      ],
     });
 
     expect(await api.getBody(STADIUM_PATH)).toMatchObject({

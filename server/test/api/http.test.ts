@@ -33,13 +33,23 @@ describe('the rate limit', () => {
       environment: { REQUESTS_PER_MINUTE: '1', TRUSTED_PROXY_COUNT: proxyCount },
     });
   const requestFrom = (api: ApiClient, forwardedFor: string) =>
-    api.createRequest().get('/v1/meta').set('X-Forwarded-For', forwardedFor);
+    api
+      .createRequest()
+      .get(`/v1/search?q=${crypto.randomUUID()}`)
+      .set('X-Forwarded-For', forwardedFor);
 
   it('refuses an address over the limit with Retry-After', async () => {
     const api = await startLimitedServer('1');
     await requestFrom(api, '203.0.113.1').expect(200);
 
     await requestFrom(api, '203.0.113.1').expect(429).expect('Retry-After', '60');
+  });
+
+  it('does not count a response from the cache', async () => {
+    const api = await startLimitedServer('0');
+    await api.createRequest().get('/v1/meta').expect(200);
+
+    await api.createRequest().get('/v1/meta').expect(200);
   });
 
   it('counts each client behind a trusted proxy separately', async () => {
