@@ -40,19 +40,25 @@ function compareFixtures(first: ListedFixture, second: ListedFixture): number {
 /** Joins each match to its entities, ordered by kick-off, then distance from `origin`, then id. */
 export function listFixtures(fixtureSet: FixtureSet, origin: Coordinates | null): ListedFixture[] {
   const clubs = indexById(fixtureSet.clubs);
-  const stadiums = indexById(fixtureSet.stadiums);
+  const venues = indexById(
+    fixtureSet.stadiums.map((stadium) => ({
+      id: stadium.id,
+      stadium,
+      distanceKm: origin && calculateDistanceKm(origin, stadium),
+    })),
+  );
   const competitions = indexById(fixtureSet.competitions);
   const fixtures: ListedFixture[] = [];
   for (const match of fixtureSet.matches) {
     const homeClub = clubs.get(match.homeClubId);
     const awayClub = clubs.get(match.awayClubId);
-    const stadium = stadiums.get(match.stadiumId);
+    const venue = venues.get(match.stadiumId);
     const competition = competitions.get(match.competitionId);
-    if (!homeClub || !awayClub || !stadium || !competition) {
+    if (!homeClub || !awayClub || !venue || !competition) {
       throw new Error(`Match ${match.id} refers to an entity that is not in fixtureSet`);
     }
     const kickoffMs = Date.parse(match.kickoffUtc);
-    const distanceKm = origin && calculateDistanceKm(origin, stadium);
+    const { stadium, distanceKm } = venue;
     fixtures.push({ match, homeClub, awayClub, stadium, competition, kickoffMs, distanceKm });
   }
   return fixtures.sort(compareFixtures);
