@@ -110,7 +110,7 @@ export const MatchRow = memo(function MatchRow({
             )}
           </View>
         </View>
-        <AppText variant="footnote" color="textSecondary" numberOfLines={2}>
+        <AppText variant="footnote" color="textSecondary">
           {joinDetails(
             competition.name,
             !hidesStadium && stadium.name,

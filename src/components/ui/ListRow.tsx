@@ -7,8 +7,8 @@ import { HighlightedText } from './HighlightedText';
 import { Icon, type IconName } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
 
-/** With larger text, a long name needs the icon's room. */
-const MIN_WIDTH_FOR_ICON = 260;
+/** On a narrow screen or with larger text, a long name needs the icon's room. */
+const MIN_WIDTH_FOR_ICON = 340;
 
 interface ListRowProps extends Partial<Omit<TouchableProps, 'children' | 'style'>> {
   title: string;
