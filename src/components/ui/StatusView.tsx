@@ -80,5 +80,5 @@ const useStyles = createThemedStyles((colors) => ({
   },
   compactIconCircle: { width: 44, height: 44, marginBottom: 0 },
   message: { maxWidth: 300 },
-  actions: { marginTop: spacing.sm, minWidth: 220, maxWidth: '100%' },
+  actions: { marginTop: spacing.sm, width: 300, maxWidth: '100%' },
 }));

@@ -123,5 +123,5 @@ const useStyles = createThemedStyles((colors) => ({
     gap: spacing.md,
     backgroundColor: colors.mapFailure,
   },
-  retry: { flexGrow: 0 },
+  retry: { flexGrow: 0, paddingHorizontal: spacing.xl },
 }));
