@@ -1,6 +1,6 @@
 import '@expo/metro-runtime';
 import { Platform } from 'react-native';
-import { createDependencies, type Dependencies } from '../src/dependencies';
+import { createDependencies } from '../src/dependencies';
 import { registerApp } from '../src/registerApp';
 import { createMemoryTelemetry } from './memoryTelemetry';
 
@@ -13,13 +13,7 @@ const { platformDependencies } =
     ? require<typeof import('./browserDependencies')>('./browserDependencies')
     : require<typeof import('./phoneDependencies')>('./phoneDependencies');
 
-const dependencies: Dependencies = {
-  ...createDependencies(platformDependencies),
-  ...platformDependencies,
-};
+const telemetryOverride =
+  process.env.EXPO_PUBLIC_TELEMETRY === 'server' ? {} : { telemetry: createMemoryTelemetry() };
 
-registerApp(
-  process.env.EXPO_PUBLIC_TELEMETRY === 'server'
-    ? dependencies
-    : { ...dependencies, telemetry: createMemoryTelemetry() },
-);
+registerApp(createDependencies({ ...platformDependencies, ...telemetryOverride }));

@@ -30,11 +30,10 @@ export interface Dependencies {
   createId: () => string;
 }
 
-/** The entry point passes in the two dependencies that exist only on a phone. */
-export function createDependencies({
-  MapView,
-  system,
-}: Pick<Dependencies, 'MapView' | 'system'>): Dependencies {
+/** The entry point passes in the two dependencies that exist only on a phone, and any stand-ins. */
+export function createDependencies(
+  overrides: Pick<Dependencies, 'MapView' | 'system'> & Partial<Dependencies>,
+): Dependencies {
   const environment = readEnvironment();
   const client = createHttpClient(environment.apiUrl);
   return {
@@ -49,11 +48,10 @@ export function createDependencies({
     }),
     storage: AsyncStorage,
     location: deviceLocation,
-    system,
-    MapView,
     linkPrefixes: [createURL('/'), environment.publicBaseUrl],
     getDeviceLocale,
     subscribeToConnectivity,
     createId: randomUUID,
+    ...overrides,
   };
 }

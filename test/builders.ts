@@ -1,4 +1,5 @@
 import { createDefaultFilter, type FilterState } from '../src/domain/filter';
+import { removeDuplicates } from '../src/domain/mergeFixtures';
 import type {
   Anchor,
   Club,
@@ -164,10 +165,6 @@ export function reviseFixture(
   const { stadiumId, ...matchFields } = match;
   const entities = { homeClub, awayClub, stadium, competition };
   return buildFixture({ ...matchFields, ...entities, updatedAt: NOW, ...change });
-}
-
-function removeDuplicates<Entity extends { id: string }>(entities: Entity[]): Entity[] {
-  return [...new Map(entities.map((entity) => [entity.id, entity])).values()];
 }
 
 export function buildFixtureSet(fixtures: Fixture[]): FixtureSet {

@@ -5,8 +5,8 @@ import { format } from 'date-fns';
 
 import { runCommand } from '../../server/src/cli/runCommand';
 import { loadConfig } from '../../server/src/config';
-import { runWithConnection } from '../../server/src/db/connection';
-import type { Queryable } from '../../server/src/db/pool';
+import { createPool, type Queryable } from '../../server/src/db/pool';
+import { runInTransaction } from '../../server/src/db/runInTransaction';
 import { parseCsvTable } from '../../server/src/import/parsers/csvTable';
 import { rebuildSearchIndex } from '../../server/src/search/rebuildSearchIndex';
 import {
@@ -82,20 +82,23 @@ async function writeLeague(client: Queryable, league: SampleLeague, matches: Sam
 }
 
 /** Does nothing while any match is upcoming. The first real import deletes what this writes. */
-runCommand(() =>
-  runWithConnection(loadConfig().databaseUrl, async (client) => {
-    if (await hasUpcomingMatch(client)) return;
+runCommand(async () => {
+  const pool = createPool(loadConfig().databaseUrl);
+  try {
+    if (await hasUpcomingMatch(pool)) return;
 
     const today = format(new Date(), 'yyyy-MM-dd');
     let matchCount = 0;
-    await client.query('BEGIN');
-    for (const league of await selectLeagues(client)) {
-      const matches = generateSampleSeason(league, today);
-      await writeLeague(client, league, matches);
-      matchCount += matches.length;
-    }
-    await rebuildSearchIndex(client);
-    await client.query('COMMIT');
+    await runInTransaction(pool, async (client) => {
+      for (const league of await selectLeagues(client)) {
+        const matches = generateSampleSeason(league, today);
+        await writeLeague(client, league, matches);
+        matchCount += matches.length;
+      }
+      await rebuildSearchIndex(client);
+    });
     console.log(`Generated ${matchCount} sample fixtures. The first real import replaces them.`);
-  }),
-);
+  } finally {
+    await pool.end();
+  }
+});

@@ -1,6 +1,6 @@
 import type { Fixture, FixtureSet } from './model';
 
-function removeDuplicates<Entity extends { id: string }>(entities: Entity[]): Entity[] {
+export function removeDuplicates<Entity extends { id: string }>(entities: Entity[]): Entity[] {
   return [...new Map(entities.map((entity) => [entity.id, entity])).values()];
 }
 

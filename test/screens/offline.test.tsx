@@ -523,7 +523,7 @@ describe('earlier responses', () => {
     expect(screen.queryByLabelText(/^London, England/)).toBeNull();
   });
 
-  it('give way in the trip when the Map loads a later version of a saved match', async () => {
+  it('are replaced in the trip when the Map loads a later version of a saved match', async () => {
     const { api } = await renderApp({ stored: STORED });
     const change = { kickoffUtc: '2027-01-17T16:30:00Z', updatedAt: '2027-01-13T09:00:00Z' };
     api.data.fixtures = [reviseFixture(ARSENAL_CHELSEA, change)];
@@ -534,7 +534,7 @@ describe('earlier responses', () => {
   });
 });
 
-it('does not blame the connection for a request that the server refuses', async () => {
+it('reports a rejected request as a server error, not as offline', async () => {
   const api = createFakeFixturesApi();
   api.failRequests('all', { kind: 'rejected', status: 429 });
 

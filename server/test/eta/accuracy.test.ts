@@ -2,12 +2,9 @@ import { existsSync } from 'node:fs';
 
 import { describe, expect, it } from 'vitest';
 
-import {
-  calculateErrors,
-  calculatePercentile,
-  readReferenceTrips,
-} from '../../bench/driveTimes/referenceTrips.js';
+import { calculateErrors, readReferenceTrips } from '../../bench/driveTimes/referenceTrips.js';
 import { loadDriveTimeEstimator } from '../../src/eta/driveTimeEstimator.js';
+import { calculatePercentile } from '../../bench/percentile.js';
 
 // The reference trips have their own licences and are kept outside the repository.
 const REFERENCE_URL = new URL('../../../../shared/data/drive-times/reference.csv', import.meta.url);
