@@ -1,9 +1,11 @@
 import { keepCoveredScreensLaidOut } from './browserLayout';
 import { getBrowserLocale } from './browserLocale';
+import { disableHoverState } from './browserPointer';
 import { browserSystem } from './browserSystem';
 import { BrowserMapView } from './map/BrowserMapView';
 
 keepCoveredScreensLaidOut();
+disableHoverState();
 
 export const platformDependencies = {
   MapView: BrowserMapView,

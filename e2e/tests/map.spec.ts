@@ -1,6 +1,7 @@
 import { LARGE_SCHEDULE_MATCH_COUNT } from '../environment/testData.js';
 import { waitUntilLayoutIsStable } from '../support/appearance.js';
 import { DUNDEE, JIHLAVA, MOENCHENGLADBACH } from '../support/places.js';
+import { observeRowRenders } from '../support/rowRenders.js';
 import { expect, test } from '../support/test.js';
 
 const MAX_MOUNTED_ROW_COUNT = 150;
@@ -129,19 +130,22 @@ test('at most 150 rows are mounted while scrolling through 1,300 matches', async
 test('moving the map and the sheet renders no row again', async ({ page, app, map }) => {
   await app.launchWithMatches();
   await map.waitUntilIdle();
-  // React replaces the props object that it keeps on a DOM node whenever it renders that node.
-  const countRenderedRows = await page.evaluateHandle(() => {
-    const getProps = (row: Element) =>
-      Object.entries(row).find(([key]) => key.startsWith('__reactProps$'))?.[1];
-    const rows = [...document.querySelectorAll('[data-testid="match-row"]')];
-    const initialProps = rows.map(getProps);
-    if (!initialProps[0]) throw new Error('The first match row has no React props');
-    return () => rows.filter((row, index) => getProps(row) !== initialProps[index]).length;
-  });
+  const countRenderedRows = await observeRowRenders(page);
 
   await map.pressCluster();
   await map.waitUntilIdle();
   await app.expandList();
 
-  expect(await countRenderedRows.evaluate((countRows) => countRows())).toBe(0);
+  expect(await countRenderedRows()).toBe(0);
+});
+
+test('a row under the mouse has no hover state, as on a phone', async ({ page, app }) => {
+  await app.launchWithMatches();
+  await app.expandList();
+  const countRenderedRows = await observeRowRenders(page);
+
+  await app.matchRows.first().hover();
+  await waitUntilLayoutIsStable(page);
+
+  expect(await countRenderedRows()).toBe(0);
 });
