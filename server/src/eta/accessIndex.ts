@@ -1,11 +1,9 @@
 import KDBush from 'kdbush';
 
-import { EARTH_RADIUS_KM, calculateDistanceKm, type Coordinates } from '../geo/distance.js';
+import { KM_PER_DEGREE, calculateDistanceKm, type Coordinates } from '../geo/distance.js';
 import { crossesOpenWater } from './landMask.js';
 import { UNITS_PER_DEGREE, type RoadGraphFile } from './roadGraphFile.js';
 import { calculateOffsets, countValuesUpTo, getValue } from './typedArrays.js';
-
-const KM_PER_DEGREE = (EARTH_RADIUS_KM * Math.PI) / 180;
 
 /** The graph has main roads only, so the nearest one is often not the one a driver would join. */
 const SEARCH_RADII_KM = [20, 40, 80];

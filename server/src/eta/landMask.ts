@@ -1,8 +1,7 @@
 import { calculateDistanceKm, type Coordinates } from '../geo/distance.js';
+import { LAND_CELLS_PER_DEGREE, LAND_COLUMN_COUNT } from './roadGraphFile.js';
 import { countValuesUpTo } from './typedArrays.js';
 
-const CELLS_PER_DEGREE = 100;
-const COLUMN_COUNT = 360 * CELLS_PER_DEGREE;
 const SAMPLE_SPACING_KM = 0.5;
 
 /** Narrower water is assumed to be bridged, or to be an error of the generalised coastline. */
@@ -30,9 +29,9 @@ export function crossesOpenWater(
 }
 
 function isLand(landTransitions: Int32Array, { lat, lon }: Coordinates): boolean {
-  const row = Math.floor((lat + 90) * CELLS_PER_DEGREE);
-  const column = Math.floor((lon + 180) * CELLS_PER_DEGREE);
-  return countValuesUpTo(landTransitions, row * COLUMN_COUNT + column) % 2 === 1;
+  const row = Math.floor((lat + 90) * LAND_CELLS_PER_DEGREE);
+  const column = Math.floor((lon + 180) * LAND_CELLS_PER_DEGREE);
+  return countValuesUpTo(landTransitions, row * LAND_COLUMN_COUNT + column) % 2 === 1;
 }
 
 function wrapLongitude(lon: number): number {

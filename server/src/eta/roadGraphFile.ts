@@ -2,11 +2,13 @@ import { readFile } from 'node:fs/promises';
 import { promisify } from 'node:util';
 import { gunzip } from 'node:zlib';
 
-const ROAD_GRAPH_URL = new URL('../../data/road-graph.bin.gz', import.meta.url);
-const FORMAT_VERSION = 1;
+export const ROAD_GRAPH_URL = new URL('../../data/road-graph.bin.gz', import.meta.url);
 
+export const FORMAT_VERSION = 1;
 export const UNITS_PER_DEGREE = 500;
 export const LENGTH_UNITS_PER_KM = 100;
+export const LAND_CELLS_PER_DEGREE = 100;
+export const LAND_COLUMN_COUNT = 360 * LAND_CELLS_PER_DEGREE;
 
 /** Indexed by the codes in `edgeClasses`. */
 export const ROAD_CLASSES = ['expressway', 'road', 'ferry', 'port'] as const;

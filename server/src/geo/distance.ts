@@ -7,6 +7,9 @@ export const EARTH_RADIUS_KM = 6371;
 
 const RADIANS_PER_DEGREE = Math.PI / 180;
 
+/** Along a meridian. */
+export const KM_PER_DEGREE = EARTH_RADIUS_KM * RADIANS_PER_DEGREE;
+
 /** Haversine distance. */
 export function calculateDistanceKm(from: Coordinates, to: Coordinates): number {
   const latSine = Math.sin(((to.lat - from.lat) * RADIANS_PER_DEGREE) / 2);

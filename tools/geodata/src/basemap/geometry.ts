@@ -1,6 +1,7 @@
 import type { Geometry, Position } from 'geojson';
 
-const KM_PER_DEGREE = 111.195;
+import { KM_PER_DEGREE } from '../../../../server/src/geo/distance.js';
+
 const SMOOTHING_PASS_COUNT = 2;
 
 function interpolate([fromX = 0, fromY = 0]: Position, [toX = 0, toY = 0]: Position, t: number) {

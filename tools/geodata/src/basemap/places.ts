@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 
 import KDBush from 'kdbush';
 
-import { hasGlyphs } from '../glyphs/glyphRanges.js';
+import { hasGlyphs } from '../glyphs/hasGlyphs.js';
 import { type BasemapFeature, createFeature, MAX_TILE_ZOOM } from './basemapFeature.js';
 import { projectToUnitSquare } from './geometry.js';
 

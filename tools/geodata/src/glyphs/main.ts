@@ -4,7 +4,7 @@ import { promisify } from 'node:util';
 
 import fontnik from 'fontnik';
 
-import { GLYPH_RANGE_SIZE, GLYPH_RANGE_STARTS } from './glyphRanges.js';
+import { GLYPH_RANGE_SIZE, GLYPH_RANGE_STARTS } from '../../../../src/config/mapStyle.js';
 
 const OUTPUT_DIRECTORY = new URL('../../../../assets/map/glyphs/', import.meta.url);
 

@@ -1,7 +1,8 @@
 import Flatbush from 'flatbush';
 
+import type { RoadClass } from '../../../../server/src/eta/roadGraphFile.js';
+import { KM_PER_DEGREE } from '../../../../server/src/geo/distance.js';
 import {
-  KM_PER_DEGREE,
   calculateSegmentKm,
   findCrossing,
   getLongitudeScale,
@@ -10,7 +11,7 @@ import {
   projectOntoSegment,
   type Point,
 } from './geometry.js';
-import type { Road, RoadClass } from './readRoads.js';
+import type { Road } from './readRoads.js';
 
 const ROAD_SNAP_KM = 2;
 const PORT_SNAP_KM = 12;

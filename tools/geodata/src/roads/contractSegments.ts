@@ -1,3 +1,4 @@
+import type { RoadClass } from '../../../../server/src/eta/roadGraphFile.js';
 import type { Segment } from './connectRoads.js';
 import {
   calculateSegmentKm,
@@ -6,7 +7,6 @@ import {
   listSegments,
   type Point,
 } from './geometry.js';
-import type { RoadClass } from './readRoads.js';
 
 const ACCESS_POINT_SPACING_KM = 4;
 

@@ -1,5 +1,6 @@
+import type { RoadClass } from '../../../../server/src/eta/roadGraphFile.js';
 import type { Point } from './geometry.js';
-import type { Road, RoadClass } from './readRoads.js';
+import type { Road } from './readRoads.js';
 
 function createRoad(roadClass: RoadClass, ...points: Point[]): Road {
   return { roadClass, points };

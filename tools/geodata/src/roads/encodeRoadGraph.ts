@@ -1,10 +1,12 @@
 import { gzipSync } from 'node:zlib';
 
+import {
+  FORMAT_VERSION,
+  LENGTH_UNITS_PER_KM,
+  ROAD_CLASSES,
+  UNITS_PER_DEGREE,
+} from '../../../../server/src/eta/roadGraphFile.js';
 import type { ContractedGraph } from './contractSegments.js';
-import { ROAD_CLASSES } from './readRoads.js';
-
-const FORMAT_VERSION = 1;
-const UNITS_PER_DEGREE = 500;
 
 /** The format is specified in docs/drive-times.md and read by server/src/eta/roadGraphFile.ts. */
 export function encodeRoadGraph({ edges }: ContractedGraph, landTransitions: number[]): Buffer {
@@ -14,7 +16,7 @@ export function encodeRoadGraph({ edges }: ContractedGraph, landTransitions: num
     edges.map((edge) => edge.startNode),
     edges.map((edge) => edge.endNode),
     edges.map((edge) => ROAD_CLASSES.indexOf(edge.roadClass)),
-    edges.map((edge) => Math.round(edge.lengthKm * 100)),
+    edges.map((edge) => Math.round(edge.lengthKm * LENGTH_UNITS_PER_KM)),
     edges.map((edge) => edge.accessPoints.length),
     accessPoints.map(([lon]) => Math.round(lon * UNITS_PER_DEGREE)),
     accessPoints.map(([, lat]) => Math.round(lat * UNITS_PER_DEGREE)),

@@ -1,16 +1,14 @@
+import { calculateDistanceKm } from '../../../../server/src/geo/distance.js';
+
 /** Longitude and latitude in degrees, as in GeoJSON. */
 export type Point = readonly [lon: number, lat: number];
-
-export const KM_PER_DEGREE = 111.195;
 
 export function getLongitudeScale([, lat]: Point): number {
   return Math.cos((lat * Math.PI) / 180);
 }
 
-/** Equirectangular approximation, accurate for the short segments of a road. */
 export function calculateSegmentKm(start: Point, end: Point): number {
-  const longitudeScale = getLongitudeScale(interpolatePoint(start, end, 0.5));
-  return Math.hypot((end[0] - start[0]) * longitudeScale, end[1] - start[1]) * KM_PER_DEGREE;
+  return calculateDistanceKm({ lon: start[0], lat: start[1] }, { lon: end[0], lat: end[1] });
 }
 
 export function interpolatePoint(start: Point, end: Point, fraction: number): Point {

@@ -1,14 +1,13 @@
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
+import { ROAD_GRAPH_URL } from '../../../../server/src/eta/roadGraphFile.js';
 import { connectRoads } from './connectRoads.js';
 import { contractSegments } from './contractSegments.js';
 import { MISSING_CROSSINGS } from './corrections.js';
 import { encodeRoadGraph } from './encodeRoadGraph.js';
 import { rasterizeLand } from './rasterizeLand.js';
 import { readRings, readRoads } from './readRoads.js';
-
-const OUTPUT_URL = new URL('../../../../server/data/road-graph.bin.gz', import.meta.url);
 
 const naturalEarthDirectory = process.argv[2];
 if (!naturalEarthDirectory) {
@@ -23,6 +22,6 @@ const [roads, landRings, lakeRings] = await Promise.all([
 ]);
 const graph = contractSegments(connectRoads([...roads, ...MISSING_CROSSINGS]));
 const file = encodeRoadGraph(graph, rasterizeLand([...landRings, ...lakeRings]));
-await writeFile(OUTPUT_URL, file);
+await writeFile(ROAD_GRAPH_URL, file);
 
 console.log(`${graph.nodeCount} nodes, ${graph.edges.length} edges, ${file.length} bytes`);

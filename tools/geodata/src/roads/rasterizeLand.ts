@@ -1,7 +1,9 @@
+import {
+  LAND_CELLS_PER_DEGREE,
+  LAND_COLUMN_COUNT,
+} from '../../../../server/src/eta/roadGraphFile.js';
 import { listSegments, type Point } from './geometry.js';
 
-const CELLS_PER_DEGREE = 100;
-const COLUMN_COUNT = 360 * CELLS_PER_DEGREE;
 const MIN_LAT = -57;
 const MAX_LAT = 72;
 
@@ -18,9 +20,9 @@ export function rasterizeLand(rings: Point[][]): number[] {
     const firstRow = getFirstRowAbove(Math.max(south[1], MIN_LAT));
     const endRow = getFirstRowAbove(Math.min(north[1], MAX_LAT));
     for (let row = firstRow; row < endRow; row += 1) {
-      const lat = (row + 0.5) / CELLS_PER_DEGREE - 90;
+      const lat = (row + 0.5) / LAND_CELLS_PER_DEGREE - 90;
       const lon = south[0] + ((lat - south[1]) / (north[1] - south[1])) * (north[0] - south[0]);
-      const cell = row * COLUMN_COUNT + Math.round((lon + 180) * CELLS_PER_DEGREE);
+      const cell = row * LAND_COLUMN_COUNT + Math.round((lon + 180) * LAND_CELLS_PER_DEGREE);
       // Two transitions in one cell cancel out.
       if (!transitionCells.delete(cell)) transitionCells.add(cell);
     }
@@ -29,5 +31,5 @@ export function rasterizeLand(rings: Point[][]): number[] {
 }
 
 function getFirstRowAbove(lat: number): number {
-  return Math.ceil((lat + 90) * CELLS_PER_DEGREE - 0.5);
+  return Math.ceil((lat + 90) * LAND_CELLS_PER_DEGREE - 0.5);
 }

@@ -1,12 +1,8 @@
 import type { Geometry, Position } from 'geojson';
 import { read } from 'shapefile';
 
+import type { RoadClass } from '../../../../server/src/eta/roadGraphFile.js';
 import type { Point } from './geometry.js';
-
-/** The index in this list is the class's code in the graph file. */
-export const ROAD_CLASSES = ['expressway', 'road', 'ferry', 'port'] as const;
-
-export type RoadClass = (typeof ROAD_CLASSES)[number];
 
 export interface Road {
   roadClass: RoadClass;

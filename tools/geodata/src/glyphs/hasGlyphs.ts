@@ -1,7 +1,4 @@
-export const GLYPH_RANGE_SIZE = 256;
-
-/** Latin with its extensions, and punctuation. The app lists the same ranges in mapStyle.ts. */
-export const GLYPH_RANGE_STARTS = [0, 256, 512, 7680, 8192];
+import { GLYPH_RANGE_SIZE, GLYPH_RANGE_STARTS } from '../../../../src/config/mapStyle.js';
 
 export function hasGlyphs(text: string): boolean {
   return [...text].every((character) => {
