@@ -36,6 +36,18 @@ describe('listTripDays', () => {
     ]);
   });
 
+  it('keeps a match without a time from separating two with one', () => {
+    const [{ stops }] = listTripDays(
+      buildEntries(
+        { id: 'noon', kickoffUtc: '2027-01-16T12:00:00Z' },
+        { id: 'untimed', ...withoutKickoffTime('2027-01-16') },
+        { id: 'overlapping', kickoffUtc: '2027-01-16T13:30:00Z' },
+      ),
+    );
+
+    expect(stops.map(({ entry }) => entry.match.id)).toEqual(['untimed', 'noon', 'overlapping']);
+  });
+
   it('routes around a match that is called off', () => {
     const [{ stops }] = listTripDays(
       buildEntries(

@@ -50,18 +50,24 @@ export function refreshTripEntries(
   });
 }
 
+export function isLaterVersion(match: Match, otherVersion: Match): boolean {
+  return Date.parse(match.updatedAt) > Date.parse(otherVersion.updatedAt);
+}
+
 /** Whether `matches` has a later version of a saved match. */
 export function hasNewerMatch(entries: TripEntry[], matches: Match[]): boolean {
   return entries.some(({ match: savedMatch }) => {
     const match = matches.find(({ id }) => id === savedMatch.id);
-    return match !== undefined && Date.parse(match.updatedAt) > Date.parse(savedMatch.updatedAt);
+    return match !== undefined && isLaterVersion(match, savedMatch);
   });
 }
 
+/** A match without a time comes first on its day, so that the others get a verdict between them. */
 export function sortTripEntries(entries: TripEntry[]): TripEntry[] {
   return [...entries].sort(
     (first, second) =>
       getStadiumDateTime(first.match).date.localeCompare(getStadiumDateTime(second.match).date) ||
+      Number(first.match.hasKickoffTime) - Number(second.match.hasKickoffTime) ||
       getKickoffMs(first.match) - getKickoffMs(second.match),
   );
 }

@@ -3,6 +3,7 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useServices } from '../context/AppContext';
 import { listFixtures } from '../domain/fixtures';
 import type { Fixture } from '../domain/model';
+import { isLaterVersion } from '../domain/trip';
 import type { RootNavigation } from '../navigation/routes';
 
 interface MatchLookup {
@@ -43,10 +44,9 @@ export function useOpenMatch(): (fixture: Fixture, isListed: boolean) => void {
   const navigation = useNavigation<RootNavigation>();
   const queryClient = useQueryClient();
   return (fixture, isListed) => {
-    const { id, updatedAt } = fixture.match;
+    const { id } = fixture.match;
     queryClient.setQueryData<MatchLookup>(getMatchQueryKey(id), (cached) => {
-      const isCacheNewer =
-        cached?.fixture && Date.parse(cached.fixture.match.updatedAt) > Date.parse(updatedAt);
+      const isCacheNewer = cached?.fixture && isLaterVersion(cached.fixture.match, fixture.match);
       return isCacheNewer ? cached : { fixture, isListed };
     });
     navigation.push('MatchDetail', { matchId: id });

@@ -9,12 +9,5 @@ export function useStoredFixtureSet(): FixtureSet {
   const { stores } = useServices();
   const snapshotSet = useStore(stores.snapshot, (snapshot) => snapshot?.fixtureSet);
   const tripEntries = useStore(stores.trip);
-  return useMemo(
-    () =>
-      mergeFixtures(
-        snapshotSet,
-        tripEntries.filter((entry) => entry.isListed),
-      ),
-    [snapshotSet, tripEntries],
-  );
+  return useMemo(() => mergeFixtures(snapshotSet, tripEntries), [snapshotSet, tripEntries]);
 }

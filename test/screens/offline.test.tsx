@@ -11,6 +11,7 @@ import {
   LONDON,
   MADRID,
   reviseFixture,
+  THE_VALLEY,
 } from '../builders';
 import { createFakeFixturesApi } from '../fakeFixturesApi';
 import { createFakeHttpServer, NEVER } from '../fakeHttpServer';
@@ -531,6 +532,35 @@ describe('earlier responses', () => {
     await press('14 days');
 
     expect(screen.getByLabelText('Trip, 1 match has changed')).toBeOnTheScreen();
+  });
+});
+
+describe('a trip that was refreshed after the snapshot', () => {
+  const movedEntry = createTripEntry(
+    reviseFixture(ARSENAL_CHELSEA, { kickoffUtc: '2027-01-17T16:30:00Z', stadium: THE_VALLEY }),
+  );
+  const unlistedEntry = createTripEntry(ARSENAL_CHELSEA, false);
+
+  it('gives the Map the later kick-off and stadium', async () => {
+    await renderOffline({ stored: { ...STORED, trip: [movedEntry] } });
+
+    expect(listLabels('match-row').at(-1)).toMatch(
+      /^Arsenal v Chelsea, Sunday 17 January, 16:30, Premier League, The Valley/,
+    );
+  });
+
+  it('removes a match that is no longer listed from the Map', async () => {
+    await renderOffline({ stored: { ...STORED, trip: [unlistedEntry] } });
+
+    expect(listMatches()).toEqual(['Charlton v Millwall', 'Brighton v Fulham']);
+  });
+
+  it('removes a match that is no longer listed from Search', async () => {
+    await renderOffline({ stored: { ...STORED, trip: [unlistedEntry] } });
+
+    await searchFor('chelsea');
+
+    expect(listMatches()).toEqual([]);
   });
 });
 
