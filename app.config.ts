@@ -58,6 +58,8 @@ function createIosConfig(linkHost: string | null, isRelease: boolean): ExpoConfi
       CFBundleAllowMixedLocalizations: true,
       LSApplicationQueriesSchemes: ['maps', 'comgooglemaps', 'waze'],
       NSLocationDefaultAccuracyReduced: true,
+      // By default AsyncStorage is left out of backups, so a new iPhone would lose places and trip.
+      RCTAsyncStorageExcludeFromBackup: false,
       // Android's equivalent is in the debug manifest that prebuild generates.
       NSAppTransportSecurity: {
         NSAllowsArbitraryLoads: false,

@@ -66,6 +66,10 @@ describe('iOS release project', () => {
     assert.equal(infoPlist.UIBackgroundModes, undefined);
   });
 
+  it('includes AsyncStorage in backups', () => {
+    assert.equal(infoPlist.RCTAsyncStorageExcludeFromBackup, false);
+  });
+
   it('translates the location prompt into every language', () => {
     for (const language of LANGUAGES) {
       const filePath = getIosPath(
