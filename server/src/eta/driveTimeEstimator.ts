@@ -10,7 +10,11 @@ import { createRouter, type Terminal } from './shortestPath.js';
 const BLEND_START_KM = 30;
 const BLEND_END_KM = 85;
 
-/** Whole minutes without traffic, or null when no road or ferry connects the points. */
+/** A route slower than a long ferry crossing is probably a detour around a link that the graph lacks. */
+const MAX_BASE_MINUTES = 60;
+const MAX_MINUTES_PER_KM = 3;
+
+/** Whole minutes without traffic, or null when no plausible route connects the points. */
 export type DriveTimeEstimator = (from: Coordinates, to: Coordinates) => number | null;
 
 export interface RoadGraph {
@@ -42,9 +46,8 @@ export function createDriveTimeEstimator(
     }));
   }
 
-  function estimateMinutes(from: Coordinates, to: Coordinates): number | null {
+  function estimateMinutes(from: Coordinates, to: Coordinates, distanceKm: number): number | null {
     const findGraphMinutes = () => findRouteMinutes(findTerminals(from), findTerminals(to));
-    const distanceKm = calculateDistanceKm(from, to);
     if (distanceKm >= BLEND_END_KM) return findGraphMinutes();
 
     const directMinutes = parameters.directFactor * distanceKm ** parameters.directExponent;
@@ -61,7 +64,9 @@ export function createDriveTimeEstimator(
   }
 
   return (from, to) => {
-    const minutes = estimateMinutes(from, to);
-    return minutes === null ? null : Math.max(1, Math.round(minutes));
+    const distanceKm = calculateDistanceKm(from, to);
+    const minutes = estimateMinutes(from, to, distanceKm);
+    const maxMinutes = MAX_BASE_MINUTES + MAX_MINUTES_PER_KM * distanceKm;
+    return minutes === null || minutes > maxMinutes ? null : Math.max(1, Math.round(minutes));
   };
 }

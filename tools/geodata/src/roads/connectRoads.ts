@@ -1,5 +1,6 @@
 import Flatbush from 'flatbush';
 
+import { crossesOpenWater } from '../../../../server/src/eta/landMask.js';
 import type { RoadClass } from '../../../../server/src/eta/roadGraphFile.js';
 import { KM_PER_DEGREE } from '../../../../server/src/geo/distance.js';
 import {
@@ -9,11 +10,13 @@ import {
   getPointKey,
   listSegments,
   projectOntoSegment,
+  toCoordinates,
   type Point,
 } from './geometry.js';
 import type { Road } from './readRoads.js';
 
 const ROAD_SNAP_KM = 2;
+const DEAD_END_SNAP_KM = 7;
 const PORT_SNAP_KM = 12;
 
 export interface Segment {
@@ -42,7 +45,7 @@ interface Projection {
  * Natural Earth's roads are drawn for display: lines cross without a shared vertex and stop short
  * of each other. Returns segments that share an end point wherever a car can change between them.
  */
-export function connectRoads(roads: Road[]): Segment[] {
+export function connectRoads(roads: Road[], landTransitions: Int32Array): Segment[] {
   const landRoads = roads.filter(({ roadClass }) => roadClass !== 'ferry');
   const ferries = roads.filter(({ roadClass }) => roadClass === 'ferry');
   const landIndex = indexSegments(landRoads);
@@ -50,7 +53,7 @@ export function connectRoads(roads: Road[]): Segment[] {
 
   splitAtCrossings(landIndex);
   const connectors = [
-    ...landRoads.flatMap((road) => connectRoadEnds(road, landIndex)),
+    ...landRoads.flatMap((road) => connectRoadEnds(road, landIndex, landTransitions)),
     ...ferries.flatMap((ferry) => connectFerryEnds(ferry, landIndex, ferryIndex)),
   ];
   return [...landIndex.segments, ...ferryIndex.segments].flatMap(splitSegment).concat(connectors);
@@ -130,12 +133,21 @@ function attachTo({ segment, point }: Projection, start: Point, roadClass: RoadC
   return { roadClass, start, end: point };
 }
 
-function connectRoadEnds(road: Road, landIndex: SegmentIndex): Segment[] {
-  return listEnds(road).flatMap((end) =>
-    findProjections(landIndex, end, ROAD_SNAP_KM, road).map((projection) =>
-      attachTo(projection, end, 'road'),
-    ),
-  );
+/** An end with no road within ROAD_SNAP_KM joins only the nearest one, unless water lies between. */
+function connectRoadEnds(
+  road: Road,
+  landIndex: SegmentIndex,
+  landTransitions: Int32Array,
+): Segment[] {
+  return listEnds(road).flatMap((end) => {
+    const projections = findProjections(landIndex, end, DEAD_END_SNAP_KM, road);
+    return projections
+      .filter(({ distanceKm }, index) => distanceKm < ROAD_SNAP_KM || index === 0)
+      .filter(
+        ({ point }) => !crossesOpenWater(landTransitions, toCoordinates(end), toCoordinates(point)),
+      )
+      .map((projection) => attachTo(projection, end, 'road'));
+  });
 }
 
 /** A `port` segment runs from a ferry to land. Routes that branch at sea join each other. */

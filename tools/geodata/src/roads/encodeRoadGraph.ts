@@ -9,7 +9,7 @@ import {
 import type { ContractedGraph } from './contractSegments.js';
 
 /** The format is specified in docs/drive-times.md and read by server/src/eta/roadGraphFile.ts. */
-export function encodeRoadGraph({ edges }: ContractedGraph, landTransitions: number[]): Buffer {
+export function encodeRoadGraph({ edges }: ContractedGraph, landTransitions: Int32Array): Buffer {
   const accessPoints = edges.flatMap((edge) => edge.accessPoints);
   const columns = [
     [FORMAT_VERSION],
@@ -26,7 +26,7 @@ export function encodeRoadGraph({ edges }: ContractedGraph, landTransitions: num
 }
 
 /** The value count, then each value's difference from the previous one. */
-function encodeColumn(values: number[]): Buffer {
+function encodeColumn(values: number[] | Int32Array): Buffer {
   const buffer = Buffer.alloc((values.length + 1) * 4);
   buffer.writeInt32LE(values.length);
   values.forEach((value, index) => {

@@ -1,14 +1,18 @@
-import { calculateDistanceKm } from '../../../../server/src/geo/distance.js';
+import { calculateDistanceKm, type Coordinates } from '../../../../server/src/geo/distance.js';
 
 /** Longitude and latitude in degrees, as in GeoJSON. */
 export type Point = readonly [lon: number, lat: number];
+
+export function toCoordinates([lon, lat]: Point): Coordinates {
+  return { lat, lon };
+}
 
 export function getLongitudeScale([, lat]: Point): number {
   return Math.cos((lat * Math.PI) / 180);
 }
 
 export function calculateSegmentKm(start: Point, end: Point): number {
-  return calculateDistanceKm({ lon: start[0], lat: start[1] }, { lon: end[0], lat: end[1] });
+  return calculateDistanceKm(toCoordinates(start), toCoordinates(end));
 }
 
 export function interpolatePoint(start: Point, end: Point, fraction: number): Point {

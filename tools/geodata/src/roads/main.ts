@@ -4,7 +4,7 @@ import path from 'node:path';
 import { ROAD_GRAPH_URL } from '../../../../server/src/eta/roadGraphFile.js';
 import { connectRoads } from './connectRoads.js';
 import { contractSegments } from './contractSegments.js';
-import { MISSING_CROSSINGS } from './corrections.js';
+import { MISSING_ROADS } from './corrections.js';
 import { encodeRoadGraph } from './encodeRoadGraph.js';
 import { rasterizeLand } from './rasterizeLand.js';
 import { readRings, readRoads } from './readRoads.js';
@@ -20,8 +20,9 @@ const [roads, landRings, lakeRings] = await Promise.all([
   readRings(path.join(naturalEarthDirectory, 'physical/ne_10m_land.shp')),
   readRings(path.join(naturalEarthDirectory, 'physical/ne_10m_lakes.shp')),
 ]);
-const graph = contractSegments(connectRoads([...roads, ...MISSING_CROSSINGS]));
-const file = encodeRoadGraph(graph, rasterizeLand([...landRings, ...lakeRings]));
+const landTransitions = rasterizeLand([...landRings, ...lakeRings]);
+const graph = contractSegments(connectRoads([...roads, ...MISSING_ROADS], landTransitions));
+const file = encodeRoadGraph(graph, landTransitions);
 await writeFile(ROAD_GRAPH_URL, file);
 
 console.log(`${graph.nodeCount} nodes, ${graph.edges.length} edges, ${file.length} bytes`);

@@ -12,7 +12,7 @@ const MAX_LAT = 72;
  * cells at which water changes to land or back. Rings combine by the even-odd rule, so lake
  * outlines cut holes in the land.
  */
-export function rasterizeLand(rings: Point[][]): number[] {
+export function rasterizeLand(rings: Point[][]): Int32Array {
   const transitionCells = new Set<number>();
 
   for (const [start, end] of rings.flatMap(listSegments)) {
@@ -27,7 +27,7 @@ export function rasterizeLand(rings: Point[][]): number[] {
       if (!transitionCells.delete(cell)) transitionCells.add(cell);
     }
   }
-  return [...transitionCells].sort((a, b) => a - b);
+  return Int32Array.from(transitionCells).sort();
 }
 
 function getFirstRowAbove(lat: number): number {
