@@ -1,3 +1,4 @@
+import { reportStoredFontScale } from './browserFontScale';
 import { keepCoveredScreensLaidOut } from './browserLayout';
 import { getBrowserLocale } from './browserLocale';
 import { disableHoverState } from './browserPointer';
@@ -6,6 +7,7 @@ import { BrowserMapView } from './map/BrowserMapView';
 
 keepCoveredScreensLaidOut();
 disableHoverState();
+reportStoredFontScale();
 
 export const platformDependencies = {
   MapView: BrowserMapView,

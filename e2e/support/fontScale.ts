@@ -36,5 +36,6 @@ export function emulateFontScale(fontScale: number): void {
     }
   }
 
+  localStorage.setItem('preview.fontScale', String(fontScale));
   new MutationObserver(scaleNewTexts).observe(document, { childList: true, subtree: true });
 }

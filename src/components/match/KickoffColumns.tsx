@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../config/theme';
 import { useFormatter } from '../../context/FormatterContext';
 import type { CalendarDate } from '../../domain/calendarDate';
 import { getStadiumDateTime } from '../../domain/kickoff';
@@ -8,34 +9,30 @@ import type { Match } from '../../domain/model';
 import { AppText } from '../ui/AppText';
 import { Badge } from '../ui/Badge';
 
-const MAX_COLUMN_FONT_SCALE = 1.4;
-
 interface KickoffTimeProps {
   match: Match;
   status: DisplayStatus;
   isDimmed: boolean;
   /** A leading column has one width in every row, so that the teams line up. */
-  isLeading: boolean;
+  layout: 'leading' | 'trailing' | 'inline';
 }
 
-export function KickoffTime({ match, status, isDimmed, isLeading }: KickoffTimeProps) {
+export function KickoffTime({ match, status, isDimmed, layout }: KickoffTimeProps) {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const isOff = isCalledOff(status);
   return (
     <View
-      style={
-        isLeading
-          ? [styles.leadingColumn, !formatter.uses24HourClock && styles.twelveHourColumn]
-          : styles.trailingColumn
-      }
+      style={[
+        styles[layout],
+        layout === 'leading' && !formatter.uses24HourClock && styles.twelveHourColumn,
+      ]}
     >
       {match.hasKickoffTime && (
         <AppText
           variant="bodyStrong"
           color={isDimmed || isOff ? 'textSecondary' : 'text'}
           isTabular
-          maxFontSizeMultiplier={MAX_COLUMN_FONT_SCALE}
           style={isOff && styles.struckOut}
         >
           {formatter.formatTime(getStadiumDateTime(match))}
@@ -55,14 +52,10 @@ export function KickoffDate({ date, captionPattern }: KickoffDateProps) {
   const { formatDate } = useFormatter();
   return (
     <View style={styles.dateColumn}>
-      <AppText variant="bodyStrong" isTabular maxFontSizeMultiplier={MAX_COLUMN_FONT_SCALE}>
+      <AppText variant="bodyStrong" isTabular>
         {formatDate(date, 'day')}
       </AppText>
-      <AppText
-        variant="caption"
-        color="textSecondary"
-        maxFontSizeMultiplier={MAX_COLUMN_FONT_SCALE}
-      >
+      <AppText variant="caption" color="textSecondary">
         {formatDate(date, captionPattern)}
       </AppText>
     </View>
@@ -70,8 +63,9 @@ export function KickoffDate({ date, captionPattern }: KickoffDateProps) {
 }
 
 const styles = StyleSheet.create({
-  leadingColumn: { minWidth: 52, alignItems: 'center', gap: 2 },
-  trailingColumn: { alignItems: 'flex-end', gap: 2 },
+  leading: { minWidth: 52, alignItems: 'center', gap: 2 },
+  trailing: { alignItems: 'flex-end', gap: 2 },
+  inline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
   twelveHourColumn: { minWidth: 70 },
   dateColumn: { minWidth: 44, alignItems: 'center' },
   struckOut: { textDecorationLine: 'line-through' },

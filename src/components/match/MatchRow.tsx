@@ -15,6 +15,7 @@ import { AppText } from '../ui/AppText';
 import { Badge, type BadgeProps } from '../ui/Badge';
 import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
+import { useHasLargeText } from '../ui/useHasLargeText';
 import { KickoffDate, KickoffTime } from './KickoffColumns';
 import { getStatusBadge } from './statusBadge';
 
@@ -47,14 +48,17 @@ export const MatchRow = memo(function MatchRow({
   const { t } = useTranslation();
   const formatter = useFormatter();
   const openMatch = useOpenMatch();
+  const hasLargeText = useHasLargeText();
   const { match, homeClub, awayClub, stadium, competition } = fixture;
   const hasTripMark = useIsInTrip(match.id) && !hidesTripMark;
   const isDimmed = useDeviceState((device) => hasEnded(match, device.nowMs));
   const status = getDisplayStatus(match, isListed);
   const shownBadge = status === 'scheduled' ? badge : getStatusBadge(status, t);
   const dateTime = getStadiumDateTime(match);
+  const timeColumn = heading === 'day' ? 'leading' : 'trailing';
+  const timeLayout = hasLargeText ? 'inline' : timeColumn;
   const kickoffTime = (
-    <KickoffTime match={match} status={status} isDimmed={isDimmed} isLeading={heading === 'day'} />
+    <KickoffTime match={match} status={status} isDimmed={isDimmed} layout={timeLayout} />
   );
 
   const spokenLabel = [
@@ -80,15 +84,15 @@ export const MatchRow = memo(function MatchRow({
       }}
       style={styles.row}
     >
-      {heading === 'day' ? (
-        kickoffTime
-      ) : (
+      {timeLayout === 'leading' && kickoffTime}
+      {heading !== 'day' && (
         <KickoffDate
           date={dateTime.date}
           captionPattern={heading === 'month' ? 'weekday' : 'month'}
         />
       )}
       <View style={styles.body}>
+        {timeLayout === 'inline' && kickoffTime}
         <View style={styles.teamsAndTrailing}>
           <View style={styles.teams}>
             <TeamLine club={homeClub} isHome isDimmed={isDimmed} />
@@ -96,7 +100,7 @@ export const MatchRow = memo(function MatchRow({
           </View>
           <View style={styles.trailing}>
             {hasTripMark && <Icon name="ticket" size={16} color="primary" />}
-            {heading === 'day' ? (
+            {heading === 'day' && (
               <AppText
                 variant="caption"
                 color="textSecondary"
@@ -105,9 +109,8 @@ export const MatchRow = memo(function MatchRow({
               >
                 {trailingText}
               </AppText>
-            ) : (
-              kickoffTime
             )}
+            {timeLayout === 'trailing' && kickoffTime}
           </View>
         </View>
         <AppText variant="footnote" color="textSecondary">

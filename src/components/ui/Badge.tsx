@@ -14,7 +14,7 @@ export function Badge({ label, tone }: BadgeProps) {
   const styles = useStyles();
   return (
     <View style={[styles.badge, styles[tone]]}>
-      <AppText variant="badge" color={tone} maxFontSizeMultiplier={1.5}>
+      <AppText variant="badge" color={tone}>
         {label}
       </AppText>
     </View>

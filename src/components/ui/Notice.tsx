@@ -4,6 +4,7 @@ import { radii, spacing } from '../../config/theme';
 import { createThemedStyles } from '../../context/ThemeContext';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
+import { useHasLargeText } from './useHasLargeText';
 
 interface NoticeProps {
   icon: IconName;
@@ -16,6 +17,7 @@ interface NoticeProps {
 
 export function Notice({ icon, tone = 'neutral', title, message, details, action }: NoticeProps) {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   return (
     <View style={[styles.notice, styles[tone]]}>
       <Icon name={icon} color={tone === 'warning' ? 'warning' : 'textSecondary'} />
@@ -27,8 +29,9 @@ export function Notice({ icon, tone = 'neutral', title, message, details, action
             {detail}
           </AppText>
         ))}
+        {hasLargeText && action}
       </View>
-      {action && <View style={styles.action}>{action}</View>}
+      {!hasLargeText && action && <View style={styles.action}>{action}</View>}
     </View>
   );
 }

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { AppText } from '../../components/ui/AppText';
 import { Badge } from '../../components/ui/Badge';
 import { RowGroup } from '../../components/ui/Card';
+import { useHasLargeText } from '../../components/ui/useHasLargeText';
 import { spacing } from '../../config/theme';
 import { useDeviceState } from '../../context/AppContext';
 import { useFormatter } from '../../context/FormatterContext';
@@ -16,6 +17,7 @@ import { joinDetails } from '../../i18n/formatter';
 export function KickoffCard({ fixture, status }: { fixture: Fixture; status: DisplayStatus }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const { formatDate, formatTime, uses24HourClock } = useFormatter();
   const deviceTimeZone = useDeviceState((device) => device.timeZone);
   const { match, stadium } = fixture;
@@ -37,15 +39,15 @@ export function KickoffCard({ fixture, status }: { fixture: Fixture; status: Dis
 
   return (
     <RowGroup>
-      <View style={styles.clocks}>
+      <View style={hasLargeText ? styles.stackedClocks : styles.clocks}>
         {clocks.map(({ label, dateTime, city }, index) => (
           <View
             key={label}
             testID="kickoff-clock"
             accessible
-            style={[styles.clock, index > 0 && styles.secondClock]}
+            style={!hasLargeText && [styles.column, index > 0 && styles.secondColumn]}
           >
-            <AppText variant="caption" color="textSecondary" isCentered maxFontSizeMultiplier={1.3}>
+            <AppText variant="caption" color="textSecondary" isCentered>
               {label}
             </AppText>
             <AppText
@@ -53,19 +55,13 @@ export function KickoffCard({ fixture, status }: { fixture: Fixture; status: Dis
               color={isOff ? 'textSecondary' : 'text'}
               isCentered
               isTabular
-              maxFontSizeMultiplier={1.3}
               style={isOff && styles.struckOut}
             >
               {match.hasKickoffTime
                 ? formatTime(dateTime)
                 : formatDate(dateTime.date, 'weekdayDayMonth')}
             </AppText>
-            <AppText
-              variant="footnote"
-              color="textSecondary"
-              isCentered
-              maxFontSizeMultiplier={1.3}
-            >
+            <AppText variant="footnote" color="textSecondary" isCentered>
               {joinDetails(
                 match.hasKickoffTime && formatDate(dateTime.date, 'weekdayDayMonth'),
                 city,
@@ -75,9 +71,9 @@ export function KickoffCard({ fixture, status }: { fixture: Fixture; status: Dis
         ))}
       </View>
       {(isTbc || isOff) && (
-        <View style={styles.note}>
+        <View style={hasLargeText ? styles.stackedNote : styles.note}>
           {isTbc && <Badge label={t('match.tbc')} tone="warning" />}
-          <AppText variant="caption" style={styles.noteText}>
+          <AppText variant="caption" isCentered={hasLargeText} style={styles.noteText}>
             {isOff ? t(`match.${status}Note`) : t('match.tbcNote')}
           </AppText>
         </View>
@@ -88,9 +84,11 @@ export function KickoffCard({ fixture, status }: { fixture: Fixture; status: Dis
 
 const useStyles = createThemedStyles((colors) => ({
   clocks: { flexDirection: 'row', paddingVertical: 14 },
-  clock: { flex: 1, paddingHorizontal: spacing.sm },
-  secondClock: { borderLeftWidth: 1, borderLeftColor: colors.border },
+  stackedClocks: { gap: spacing.lg, padding: 14 },
+  column: { flex: 1, paddingHorizontal: spacing.sm },
+  secondColumn: { borderLeftWidth: 1, borderLeftColor: colors.border },
   struckOut: { textDecorationLine: 'line-through' },
   note: { flexDirection: 'row', alignItems: 'center', gap: 10, padding: spacing.md },
-  noteText: { flex: 1 },
+  stackedNote: { alignItems: 'center', gap: spacing.sm, padding: spacing.md },
+  noteText: { flexShrink: 1 },
 }));

@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../components/ui/AppText';
-import { Card } from '../../components/ui/Card';
+import { Card, RowGroup } from '../../components/ui/Card';
+import { ListRow } from '../../components/ui/ListRow';
+import { useHasLargeText } from '../../components/ui/useHasLargeText';
 import { spacing } from '../../config/theme';
 import { useFormatter } from '../../context/FormatterContext';
 import { useSelection } from '../../context/SelectionContext';
@@ -20,6 +22,7 @@ interface StadiumFactsProps {
 export function StadiumFacts({ stadium, matchCount }: StadiumFactsProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const { formatNumber, formatDistance } = useFormatter();
   const { origin } = useSelection();
   const formatCount = (count: number | null) =>
@@ -39,20 +42,23 @@ export function StadiumFacts({ stadium, matchCount }: StadiumFactsProps) {
     { label: t('stadium.matchesLeft'), value: formatCount(matchCount) },
   ].filter((fact) => !!fact);
 
+  if (hasLargeText) {
+    return (
+      <RowGroup>
+        {facts.map(({ label, value }) => (
+          <ListRow key={label} title={label} value={value} />
+        ))}
+      </RowGroup>
+    );
+  }
   return (
     <Card style={styles.card}>
       {facts.map(({ label, value }, index) => (
         <View key={label} accessible style={[styles.fact, index > 0 && styles.dividedFact]}>
-          <AppText variant="heading" isCentered maxFontSizeMultiplier={1.2}>
+          <AppText variant="heading" isCentered>
             {value}
           </AppText>
-          <AppText
-            variant="footnote"
-            color="textSecondary"
-            isCentered
-            numberOfLines={2}
-            maxFontSizeMultiplier={1.3}
-          >
+          <AppText variant="footnote" color="textSecondary" isCentered numberOfLines={2}>
             {label}
           </AppText>
         </View>
