@@ -1,6 +1,7 @@
 import type { App } from '../support/App.js';
-import { NAIROBI } from '../support/places.js';
+import { PLYMOUTH } from '../support/places.js';
 import type { StoredState } from '../support/storedState.js';
+import { ANY_TEXT } from '../support/translations.js';
 import type { ScreenStates } from './screenState.js';
 
 async function openFilters(app: App): Promise<void> {
@@ -70,8 +71,8 @@ export const filterStates: ScreenStates = {
     return app.skeleton;
   },
   async 'best-weekends-empty'({ app }) {
-    await openBestWeekends(app, { anchor: NAIROBI });
-    return app.getText('dates.bestWeekendsEmpty');
+    await openBestWeekends(app, { anchor: PLYMOUTH });
+    return app.dialog.getByText(app.createPattern('map.widenDistance', { distance: ANY_TEXT }));
   },
   async 'best-weekends-error'({ app, network }) {
     await network.rejectRequests('/v1/fixture-counts');

@@ -9,7 +9,9 @@ import type { DateRange } from '../../domain/dateRange';
 import type { FilterState } from '../../domain/filter';
 import { rankWeekends } from '../../domain/fixtureCounts';
 import { useMatchDays } from '../../hooks/useSeason';
+import { useOpenTab } from '../../hooks/useTabNavigation';
 import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
 import { RowGroup } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';
 import { ListRow } from '../ui/ListRow';
@@ -17,14 +19,17 @@ import { Sheet } from '../ui/Sheet';
 import { SkeletonRows } from '../ui/SkeletonRows';
 import { StatusView } from '../ui/StatusView';
 import { LoadErrorView } from '../LoadErrorView';
+import { NoWeekends } from './NoWeekends';
 
 export interface DateSheetProps {
   filter: FilterState;
   onSelect: (range: DateRange) => void;
+  onRadiusChange: (radiusKm: number) => void;
   onClose: () => void;
 }
 
-export function BestWeekendsSheet({ filter, onSelect, onClose }: DateSheetProps) {
+export function BestWeekendsSheet(props: DateSheetProps) {
+  const { filter, onClose } = props;
   const { t } = useTranslation();
   const { formatDistance, getAnchorLabel } = useFormatter();
   const { anchor } = useSelection();
@@ -42,14 +47,15 @@ export function BestWeekendsSheet({ filter, onSelect, onClose }: DateSheetProps)
       }
       onClose={onClose}
     >
-      <WeekendRanking filter={filter} onSelect={onSelect} />
+      <WeekendRanking {...props} />
     </Sheet>
   );
 }
 
-function WeekendRanking({ filter, onSelect }: Omit<DateSheetProps, 'onClose'>) {
+function WeekendRanking({ filter, onSelect, onRadiusChange, onClose }: DateSheetProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const openTab = useOpenTab();
   const { formatDateRange } = useFormatter();
   const { anchor } = useSelection();
   const today = useDeviceState((device) => device.today);
@@ -58,16 +64,23 @@ function WeekendRanking({ filter, onSelect }: Omit<DateSheetProps, 'onClose'>) {
 
   if (!anchor) {
     return (
-      <StatusView icon="location-outline" message={t('dates.bestWeekendsNoAnchor')} isCompact />
+      <StatusView icon="location-outline" message={t('dates.bestWeekendsNoAnchor')} isCompact>
+        <Button
+          label={t('firstLaunch.searchPlace')}
+          icon="search"
+          onPress={() => {
+            onClose();
+            openTab('Search');
+          }}
+        />
+      </StatusView>
     );
   }
-  if (query.isLoading) return <SkeletonRows layout="row" rowCount={6} hasLabel={false} />;
+  if (query.isLoading) return <SkeletonRows layout="icon" rowCount={6} hasLabel={false} />;
   if (!query.data)
     return <LoadErrorView error={query.error} onRetry={() => void query.refetch()} isCompact />;
   if (weekends.length === 0) {
-    return (
-      <StatusView icon="calendar-clear-outline" message={t('dates.bestWeekendsEmpty')} isCompact />
-    );
+    return <NoWeekends selection={{ anchor, filter }} onRadiusChange={onRadiusChange} />;
   }
 
   return (

@@ -30,7 +30,8 @@ import { MonthGrid } from './MonthGrid';
 /** The calendar's extent while the season's last date is unknown. */
 const DEFAULT_SEASON_DAY_COUNT = 365;
 
-export function CalendarSheet({ filter, onSelect, onClose }: DateSheetProps) {
+export function CalendarSheet(props: DateSheetProps) {
+  const { filter, onSelect, onClose } = props;
   const { t } = useTranslation();
   const { formatDate, formatDateRange } = useFormatter();
   const today = useDeviceState((device) => device.today);
@@ -43,8 +44,7 @@ export function CalendarSheet({ filter, onSelect, onClose }: DateSheetProps) {
   const [showsWeekends, setShowsWeekends] = useState(false);
   const range = draft && { startDate: draft.startDate, endDate: draft.endDate ?? draft.startDate };
 
-  if (showsWeekends)
-    return <BestWeekendsSheet filter={filter} onSelect={onSelect} onClose={onClose} />;
+  if (showsWeekends) return <BestWeekendsSheet {...props} />;
 
   function describeDraft(): string {
     const max = MAX_RANGE_DAY_COUNT;

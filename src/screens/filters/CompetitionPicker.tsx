@@ -115,7 +115,7 @@ export function CompetitionPicker({
     if (isOffline && competitions.length === 0) {
       return <LoadErrorView error={query.error} onRetry={() => void query.refetch()} isCompact />;
     }
-    if (query.isPending && !isOffline) return <SkeletonRows layout="row" rowCount={4} />;
+    if (query.isPending && !isOffline) return <SkeletonRows layout="text" rowCount={4} />;
     return <StatusView icon="trophy-outline" message={t('filters.noCompetitions')} isCompact />;
   }
 

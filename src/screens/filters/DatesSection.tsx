@@ -9,18 +9,13 @@ import { SegmentedControl } from '../../components/ui/SegmentedControl';
 import { spacing } from '../../config/theme';
 import { useDeviceState } from '../../context/AppContext';
 import { useFormatter } from '../../context/FormatterContext';
-import {
-  createCustomDates,
-  createPresetDates,
-  type DateFilter,
-  type FilterState,
-} from '../../domain/filter';
+import { createCustomDates, createPresetDates, type FilterState } from '../../domain/filter';
 
 const PRESETS = ['d7', 'd14', 'custom'] as const;
 
 interface DatesSectionProps {
   draft: FilterState;
-  onChange: (dates: DateFilter) => void;
+  onChange: (change: Partial<FilterState>) => void;
 }
 
 export function DatesSection({ draft, onChange }: DatesSectionProps) {
@@ -55,6 +50,7 @@ export function DatesSection({ draft, onChange }: DatesSectionProps) {
             onChange(createCustomDates(range));
             setIsCalendarOpen(false);
           }}
+          onRadiusChange={(radiusKm) => onChange({ radiusKm })}
           onClose={() => setIsCalendarOpen(false)}
         />
       )}

@@ -1,29 +1,26 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/ui/Button';
-import { SkeletonRows } from '../../components/ui/SkeletonRows';
 import { StatusView } from '../../components/ui/StatusView';
-import { useDeviceState } from '../../context/AppContext';
 import { useFormatter } from '../../context/FormatterContext';
 import { useSelection } from '../../context/SelectionContext';
-import { createCustomDates, MAX_RADIUS_KM } from '../../domain/filter';
-import { findAlternatives } from '../../domain/fixtureCounts';
+import { createCustomDates } from '../../domain/filter';
 import type { Anchor } from '../../domain/model';
-import { useFixtureCounts, useSeasonEnd } from '../../hooks/useSeason';
+import { useAlternatives } from '../../hooks/useAlternatives';
+import { useSeasonEnd } from '../../hooks/useSeason';
 import { useSnapshot } from '../../hooks/useSnapshot';
 import { useOpenTab } from '../../hooks/useTabNavigation';
 import type { RootNavigation } from '../../navigation/routes';
 import { getFailureKind } from '../../services/api/fixturesApi';
 
 /** Why the list has no rows, and what to do next. */
-export function EmptyMatchList({ isLocating }: { isLocating: boolean }) {
+export function EmptyMatchList() {
   const { t } = useTranslation();
   const openTab = useOpenTab();
-  const { anchor, view, isOffline } = useSelection();
+  const { anchor, view } = useSelection();
 
   if (view) return <NoMatches anchor={view.anchor} />;
-  if (anchor && isOffline) return <NeedsConnection />;
-  if (anchor || isLocating) return <SkeletonRows layout="match" rowCount={4} />;
+  if (anchor) return <NeedsConnection />;
   return (
     <StatusView icon="location-outline" message={t('map.noAnchor')} isCompact>
       <Button
@@ -63,21 +60,19 @@ function NoMatches({ anchor }: { anchor: Anchor }) {
   const navigation = useNavigation<RootNavigation>();
   const { formatDate, formatDistance } = useFormatter();
   const { filter, updateFilter } = useSelection();
-  const today = useDeviceState((device) => device.today);
   const { isSeasonOver } = useSeasonEnd();
-  // The widest radius tells both what a wider distance and what other dates would find.
-  const counts = useFixtureCounts(anchor, { ...filter, radiusKm: MAX_RADIUS_KM }).data;
-  const alternatives = counts && findAlternatives(counts, { anchor, filter }, today);
+  const alternatives = useAlternatives({ anchor, filter });
   const { dates, radiusKm } = alternatives ?? {};
   const hasCompetitionFilter = filter.competitionIds.length > 0;
   const isRadiusUncovered = dates === null && !hasCompetitionFilter;
 
-  if (isSeasonOver) {
-    return <StatusView icon="hourglass-outline" message={t('map.seasonOver')} isCompact />;
-  }
-  if (alternatives?.isCovered === false && !hasCompetitionFilter) {
+  if (isSeasonOver || (alternatives?.isCovered === false && !hasCompetitionFilter)) {
     return (
-      <StatusView icon="earth-outline" message={t('map.notCovered')} isCompact>
+      <StatusView
+        icon={isSeasonOver ? 'hourglass-outline' : 'earth-outline'}
+        message={t(isSeasonOver ? 'map.seasonOver' : 'map.notCovered')}
+        isCompact
+      >
         <Button label={t('map.seeCoverage')} onPress={() => navigation.navigate('Coverage')} />
       </StatusView>
     );

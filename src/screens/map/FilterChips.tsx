@@ -62,6 +62,7 @@ export function FilterChips() {
             updateFilter(createCustomDates(range));
             setIsCalendarOpen(false);
           }}
+          onRadiusChange={(radiusKm) => updateFilter({ radiusKm })}
           onClose={() => setIsCalendarOpen(false)}
         />
       )}

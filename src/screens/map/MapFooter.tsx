@@ -22,7 +22,7 @@ export function MapAttribution() {
 
 interface MapFooterProps {
   sheetTop: SharedValue<number>;
-  /** The sheet covers the footer when it rises above this. */
+  /** The footer stops at this position, and a sheet that rises further covers it. */
   minTop: number;
   isLocating: boolean;
   onLocate: () => void;
@@ -33,7 +33,7 @@ export function MapFooter({ sheetTop, minTop, isLocating, onLocate }: MapFooterP
   const { t } = useTranslation();
   const styles = useStyles();
   const positionStyle = useAnimatedStyle(() => ({
-    transform: [{ translateY: Math.max(sheetTop.get(), minTop) - FOOTER_HEIGHT }],
+    transform: [{ translateY: Math.max(sheetTop.get() - FOOTER_HEIGHT, minTop) }],
   }));
   return (
     <Animated.View pointerEvents="box-none" style={[styles.footer, positionStyle]}>

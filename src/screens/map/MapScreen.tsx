@@ -76,7 +76,7 @@ export function MapScreen() {
           <MapControls onHeightChange={setControlsHeight} />
           <MapFooter
             sheetTop={sheetTop}
-            minTop={screenHeight - restingSheetHeight}
+            minTop={controlsHeight}
             isLocating={isLocating}
             onLocate={() => void centerOnDevice()}
           />

@@ -12,8 +12,9 @@ import {
   SheetBackground,
   SheetGrabber,
 } from '../../components/ui/Sheet';
+import { SkeletonRows } from '../../components/ui/SkeletonRows';
 import { Touchable } from '../../components/ui/Touchable';
-import { spacing } from '../../config/theme';
+import { spacing, TOUCH_TARGET_SIZE } from '../../config/theme';
 import { useSelection } from '../../context/SelectionContext';
 import { useTheme } from '../../context/ThemeContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
@@ -42,16 +43,21 @@ export function MatchSheet({ nearby, screenHeight, sheetTop, isLocating }: Match
   const sheetRef = useRef<BottomSheet>(null);
   const [isExpanded, setIsExpanded] = useState(false);
   const { top } = useSafeAreaInsets();
-  const { anchor, filter } = useSelection();
+  const { anchor, filter, view, isOffline } = useSelection();
+  const isLoading = !view && (anchor ? !isOffline : isLocating);
+  const [emptyStateHeight, setEmptyStateHeight] = useState(0);
+  const minContentHeight = isLoading || nearby.matchCount > 0 ? 0 : emptyStateHeight;
   const listProps = useFixtureListProps('day');
-  const snapPoints = useMemo(
-    () => [
-      COLLAPSED_HEIGHT,
-      getRestingSheetHeight(screenHeight),
-      screenHeight - top - TOP_BAR_HEIGHT - spacing.lg,
-    ],
-    [screenHeight, top],
-  );
+  const snapPoints = useMemo(() => {
+    const expandedHeight = screenHeight - top - TOP_BAR_HEIGHT - spacing.lg;
+    // At rest the sheet shows an empty state's buttons, but leaves the date chips uncovered.
+    const fittedHeight = Math.min(
+      COLLAPSED_HEIGHT + minContentHeight + spacing.sm,
+      expandedHeight - TOUCH_TARGET_SIZE,
+    );
+    const restingHeight = Math.max(getRestingSheetHeight(screenHeight), fittedHeight);
+    return [COLLAPSED_HEIGHT, restingHeight, expandedHeight];
+  }, [screenHeight, top, minContentHeight]);
 
   return (
     <BottomSheet
@@ -77,7 +83,15 @@ export function MatchSheet({ nearby, screenHeight, sheetTop, isLocating }: Match
         key={`${anchor?.label} ${filter.startDate} ${filter.endDate}`}
         sections={nearby.sections}
         contentContainerStyle={styles.listContent}
-        ListEmptyComponent={<EmptyMatchList isLocating={isLocating} />}
+        ListEmptyComponent={
+          isLoading ? (
+            <SkeletonRows layout="match" rowCount={4} />
+          ) : (
+            <View onLayout={({ nativeEvent }) => setEmptyStateHeight(nativeEvent.layout.height)}>
+              <EmptyMatchList />
+            </View>
+          )
+        }
       />
     </BottomSheet>
   );

@@ -40,7 +40,7 @@ export function SearchScreen() {
     if (query.length < MIN_QUERY_LENGTH) {
       return <StatusView icon="search" message={t('search.tooShort')} isCompact />;
     }
-    if (!outcome) return <SkeletonRows layout="row" rowCount={4} />;
+    if (!outcome) return <SkeletonRows layout="icon" rowCount={4} />;
     return (
       <>
         {isOffline && <OfflineNotice message={t('search.offline')} />}

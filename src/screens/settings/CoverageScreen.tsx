@@ -34,7 +34,7 @@ export function CoverageScreen() {
   ].filter(({ data }) => data.length > 0);
 
   function renderEmptyState() {
-    if (query.isPending) return <SkeletonRows layout="row" rowCount={8} />;
+    if (query.isPending) return <SkeletonRows layout="text" rowCount={8} />;
     if (query.isError)
       return <LoadErrorView error={query.error} onRetry={() => void query.refetch()} />;
     return <StatusView icon="trophy-outline" message={t('coverage.empty')} />;

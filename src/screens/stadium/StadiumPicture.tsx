@@ -15,7 +15,8 @@ import { StadiumIllustration } from './StadiumIllustration';
 const PICTURE_HEIGHT = 204;
 
 interface StadiumPictureProps {
-  stadium: Stadium;
+  /** Undefined while it loads. */
+  stadium?: Stadium;
   tintColor: string;
 }
 
@@ -31,7 +32,7 @@ export function StadiumPicture({ stadium, tintColor }: StadiumPictureProps) {
   return (
     <View testID="stadium-picture" style={[styles.picture, { height: top + PICTURE_HEIGHT }]}>
       <StadiumIllustration tintColor={tintColor} />
-      {stadium.photoUrl && (
+      {stadium?.photoUrl && (
         <Image
           testID="stadium-photo"
           source={{ uri: stadium.photoUrl, headers }}
@@ -41,7 +42,7 @@ export function StadiumPicture({ stadium, tintColor }: StadiumPictureProps) {
           style={StyleSheet.absoluteFill}
         />
       )}
-      {isPhotoLoaded && (
+      {stadium && isPhotoLoaded && (
         <>
           <LinearGradient
             colors={[artworkColors.controlBackground, `${artworkColors.dark}00`]}

@@ -23,6 +23,7 @@ import { useSystemActions } from '../../hooks/useSystemActions';
 import type { RootNavigation, RootScreenProps } from '../../navigation/routes';
 import { StadiumFacts } from './StadiumFacts';
 import { StadiumPicture } from './StadiumPicture';
+import { StadiumSkeleton } from './StadiumSkeleton';
 
 const COLLAPSE_OFFSET = 130;
 
@@ -39,7 +40,9 @@ function StadiumContent({ stadiumId }: { stadiumId: string }) {
   const { isCollapsed, scrollProps } = useHeaderCollapse(COLLAPSE_OFFSET);
   const { detail } = season;
 
-  if (!detail) return <DetailFallback subject="stadium" query={season.query} />;
+  if (!detail) {
+    return <DetailFallback subject="stadium" query={season.query} skeleton={<StadiumSkeleton />} />;
+  }
 
   return (
     <View style={styles.screen}>

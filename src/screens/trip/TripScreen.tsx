@@ -98,6 +98,7 @@ export function TripScreen() {
             setShowsWeekends(false);
             openTab('Map');
           }}
+          onRadiusChange={(radiusKm) => updateFilter({ radiusKm })}
           onClose={() => setShowsWeekends(false)}
         />
       )}
