@@ -55,7 +55,7 @@ export function createStadiumPageRoutes(
   const renderPage = cache.createHandler(async (request, now) => {
     const [detail] = await selectStadiumDetail(database, now, getPathId(request));
     if (!detail) throw new Problem(404, 'No stadium has this id');
-    return renderStadiumPage(JSON.parse(detail.json), config.publicBaseUrl);
+    return renderStadiumPage(JSON.parse(detail.json), config.publicBaseUrl, now);
   }, 'html');
 
   return Router()

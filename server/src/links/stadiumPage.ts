@@ -4,6 +4,7 @@ import { renderShield, renderStadiumIllustration } from './artwork.js';
 import { renderFixtureList } from './fixtureList.js';
 import { filterWebUrl, html, type Html } from './html.js';
 import { APP_URL, renderPage } from './layout.js';
+import { renderNotice } from './notice.js';
 
 type Stadium = Schemas['Stadium'];
 type Club = Schemas['Club'];
@@ -21,14 +22,16 @@ function renderHero(stadium: Stadium, homeClubs: Club[]): Html {
     <p class="credit"><a href="${creditUrl}">${creditText}</a></p>`;
 }
 
-function renderFacts(capacity: number | null, matchCount: number): Html {
+/** A count of 0 is left out, because it can also mean that the season is not published yet. */
+function renderFacts(capacity: number | null, matchCount: number): Html | null {
+  if (capacity === null && matchCount === 0) return null;
   const renderFact = (value: number, label: string) =>
     html`<li>
       <strong>${value.toLocaleString('en-GB')}</strong> <span class="caption">${label}</span>
     </li>`;
   return html`<ul class="card facts">
     ${capacity !== null && renderFact(capacity, 'Capacity')}
-    ${renderFact(matchCount, matchCount === 1 ? 'Match left' : 'Matches left')}
+    ${matchCount > 0 && renderFact(matchCount, matchCount === 1 ? 'Match left' : 'Matches left')}
   </ul>`;
 }
 
@@ -77,13 +80,16 @@ function renderMetadata(stadium: Stadium, location: string, pageUrl: string): Ht
     ${photoUrl && html`<meta property="og:image" content="${photoUrl}" />`}`;
 }
 
-export function renderStadiumPage(detail: Schemas['StadiumDetail'], publicBaseUrl: string): string {
+export function renderStadiumPage(
+  detail: Schemas['StadiumDetail'],
+  publicBaseUrl: string,
+  now: Date,
+): string {
   const { stadium, clubs, competitions, matches } = detail;
   const path = `stadium/${encodeURIComponent(stadium.id)}`;
   const location = `${stadium.city}, ${getCountryName(stadium.countryCode)}`;
   const homeClubs = stadium.clubIds.flatMap((id) => clubs.filter((club) => club.id === id));
   const hasSampleFixtures = competitions.some((competition) => competition.isSample);
-  const hasUnconfirmedMatch = matches.some((match) => !match.kickoffConfirmed);
 
   return renderPage({
     title: stadium.name,
@@ -96,14 +102,10 @@ export function renderStadiumPage(detail: Schemas['StadiumDetail'], publicBaseUr
         hasSampleFixtures &&
         html`<p class="notice"><strong>Sample fixtures.</strong> These matches are not real.</p>`
       }
-      ${renderFacts(stadium.capacity, matches.filter(({ status }) => status !== 'cancelled').length)}
+      ${renderFacts(stadium.capacity, matches.filter(({ status }) => status === 'scheduled').length)}
       <a class="button primary" href="${APP_URL}${path}">Open in Floodlit</a>
-      ${renderDirections(stadium)}
-      <p class="notice">
-        Fixtures can change — confirm with the club before travelling.
-        ${hasUnconfirmedMatch && 'A match marked TBC can also move to a nearby day.'}
-      </p>
-      ${renderFixtureList(detail)} ${homeClubs.length > 0 && renderHomeClubs(homeClubs)}
+      ${renderDirections(stadium)} ${renderNotice(detail, now)} ${renderFixtureList(detail)}
+      ${homeClubs.length > 0 && renderHomeClubs(homeClubs)}
     </main>`,
   });
 }

@@ -68,7 +68,7 @@ h1 + p { margin-top: 4px; }
   font-size: 1rem;
 }
 .buttons { display: flex; flex-wrap: wrap; gap: 8px; }
-.buttons a { flex: auto; white-space: nowrap; }
+.buttons a { flex: 1; white-space: nowrap; }
 
 .shield { flex: none; width: 18px; height: 21px; }
 .shield.large { width: 34px; height: 39px; }
@@ -80,12 +80,13 @@ h1 + p { margin-top: 4px; }
 .badge { padding: 2px 6px; border-radius: 6px; font-size: .6875rem; font-weight: 700; }
 .badge.cancelled { background: var(--error-surface); color: var(--error); }
 .notice { margin-top: 16px; padding: 12px 16px; border-radius: 12px; font-size: .8125rem; }
+.notice p + p { margin-top: 8px; }
 .month { display: flex; flex-wrap: wrap; justify-content: space-between; gap: 0 12px; }
 .month span { font-weight: 400; letter-spacing: 0; text-transform: none; }
 .error h1 { margin-top: 12px; }
 .error .button { margin-top: 24px; }
 
 @media (min-width: 37rem) {
-  .hero { margin: 24px 16px 0; border-radius: 20px; }
+  .hero { aspect-ratio: 39 / 17; margin: 24px 16px 0; border-radius: 20px; }
 }
 `;

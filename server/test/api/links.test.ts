@@ -73,6 +73,32 @@ describe('GET /stadium/{id}', () => {
     expect(text.includes('Sample fixtures')).toBe(isSample);
   });
 
+  it('gives no match count when no match is listed, as the season may be unpublished', async () => {
+    expect(await getVisibleText({})).not.toContain('Matches left');
+  });
+
+  it.each([
+    ['2026-12-26', true],
+    ['2026-12-27', false],
+  ])('warns of a stale source if the result of %s is missing: %s', async (date, isStale) => {
+    const text = await getVisibleText({
+      competitions: [
+        { id: 'eng1', last_result_date: '2026-12-20', first_missing_result_date: date },
+      ],
+      matches: [{ id: 'a' }],
+    });
+
+    expect(text.includes('Premier League has not changed since 20 December 2026')).toBe(isStale);
+  });
+
+  it('counts only scheduled matches, as the app does', async () => {
+    const postponedMatch = { id: 'b', status: 'postponed' };
+
+    expect(await getVisibleText({ matches: [{ id: 'a' }, postponedMatch] })).toContain(
+      '1 Match left',
+    );
+  });
+
   it('credits the photo', async () => {
     const stadium = {
       id: 'stamford-bridge',
