@@ -1,5 +1,4 @@
 import { fireEvent, renderAsync, screen } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
 import { createMemoryTelemetry } from '../dev/memoryTelemetry';
 import { App } from '../src/App';
 import type { Dependencies } from '../src/dependencies';
@@ -63,7 +62,6 @@ export async function renderApp(options: RenderOptions = {}) {
   const { api = createFakeFixturesApi(), anchor = LONDON, now = NOW } = options;
   const { timeZone = DEVICE_TIME_ZONE, isConnected = true, initialUrl = null } = options;
   jest.useFakeTimers({ now: new Date(now) });
-  jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
 
   const storage = options.storage ?? (await createUserStorage(options.stored ?? {}, anchor));
   const device = createFakeDevice({ timeZone, isConnected, initialUrl });

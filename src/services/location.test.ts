@@ -15,7 +15,6 @@ const LOCATED = { status: 'located', position: { lat: 51.5, lon: -0.1 } };
 
 beforeEach(() => {
   jest.useFakeTimers();
-  jest.clearAllMocks();
   expoLocation.getForegroundPermissionsAsync.mockResolvedValue({ granted: true });
   expoLocation.requestForegroundPermissionsAsync.mockResolvedValue({ granted: true });
   expoLocation.getLastKnownPositionAsync.mockResolvedValue(null);

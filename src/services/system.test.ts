@@ -24,8 +24,6 @@ const EVENT = {
 const setSystemVersion = (version: string) =>
   jest.spyOn(Platform, 'Version', 'get').mockReturnValue(version);
 
-beforeEach(() => void jest.clearAllMocks());
-
 describe('deviceSystem', () => {
   it('names the platform', () => {
     expect(deviceSystem.platform).toBe(Platform.OS);

@@ -86,7 +86,6 @@ function emitLog(message: string) {
 }
 
 beforeEach(() => {
-  jest.clearAllMocks();
   jest.mocked(prepareBasemap).mockResolvedValue(URLS);
   jest.mocked(AccessibilityInfo.isReduceMotionEnabled).mockResolvedValue(false);
   mockSource.getClusterLeaves.mockResolvedValue(CLUSTER_LEAVES);
