@@ -48,8 +48,7 @@ export function listFixtures(fixtureSet: FixtureSet, origin: Coordinates | null)
     })),
   );
   const competitions = indexById(fixtureSet.competitions);
-  const fixtures: ListedFixture[] = [];
-  for (const match of fixtureSet.matches) {
+  const fixtures = fixtureSet.matches.map((match) => {
     const homeClub = clubs.get(match.homeClubId);
     const awayClub = clubs.get(match.awayClubId);
     const venue = venues.get(match.stadiumId);
@@ -59,8 +58,8 @@ export function listFixtures(fixtureSet: FixtureSet, origin: Coordinates | null)
     }
     const kickoffMs = Date.parse(match.kickoffUtc);
     const { stadium, distanceKm } = venue;
-    fixtures.push({ match, homeClub, awayClub, stadium, competition, kickoffMs, distanceKm });
-  }
+    return { match, homeClub, awayClub, stadium, competition, kickoffMs, distanceKm };
+  });
   return fixtures.sort(compareFixtures);
 }
 
