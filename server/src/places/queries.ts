@@ -1,5 +1,6 @@
 import type { Schemas } from '../api.js';
 import { defineStatement } from '../db/statement.js';
+import { selectSimilarRows, type SpellingParameters } from '../text/spelling.js';
 
 export type PlaceRow = Omit<Schemas['Place'], 'country'>;
 
@@ -8,12 +9,15 @@ const MAX_CANDIDATE_COUNT = 30;
 
 // Scores are in units of log10(population): a bonus of 1 equals ten times the population.
 
+/** A place's radius in degrees of latitude: 3 km for 30,000 people, and at most 13 km. */
+const PLACE_RADIUS = 'least(0.12, greatest(0.02, sqrt(population) / 6000))';
+
 /** Without it, "Newcastle" would be the larger one in South Africa. */
 const STADIUM_BONUS = `
   CASE WHEN EXISTS (
     SELECT FROM stadiums
-    WHERE stadiums.lat BETWEEN places.lat - 0.12 AND places.lat + 0.12
-      AND stadiums.lon BETWEEN places.lon - 0.18 AND places.lon + 0.18
+    WHERE stadiums.lat BETWEEN places.lat - radius AND places.lat + radius
+      AND stadiums.lon BETWEEN places.lon - 1.5 * radius AND places.lon + 1.5 * radius
       AND (SELECT true FROM matches WHERE stadium_id = stadiums.id LIMIT 1)
   ) THEN 1 ELSE 0 END`;
 
@@ -21,7 +25,7 @@ const STADIUM_BONUS = `
 const PREFIX_SCORE = `
   weight + CASE
     WHEN normalized_name = $1 THEN 0.7
-    WHEN alternate_name IS NOT NULL THEN -1
+    WHEN alternate_name IS NOT NULL THEN -1.4
     WHEN starts_with(normalized_name, (SELECT $1 || ' ')) THEN 0.4
     ELSE 0
   END`;
@@ -43,7 +47,7 @@ const selectBestPlaces = (names: string) => `
         AS matched_name
     FROM (${names} ORDER BY score DESC, place_id LIMIT ${MAX_CANDIDATE_COUNT}) AS names
     GROUP BY place_id
-  ) AS candidates JOIN places ON id = place_id
+  ) AS candidates JOIN places ON id = place_id, LATERAL (SELECT ${PLACE_RADIUS} AS radius) AS extent
   ORDER BY score + ${STADIUM_BONUS} DESC, id
   LIMIT ${MAX_PLACE_COUNT}`;
 
@@ -84,21 +88,10 @@ export const selectPlacesInArea = defineStatement<
     )`),
 );
 
-/**
- * Major places whose name is within `maxDistance` edits of `name` and has its first letter, or
- * is one of `variants`.
- */
-export const selectPlacesBySpelling = defineStatement<
-  [name: string, maxDistance: number, variants: string[]],
-  PlaceRow
->(
+const MAJOR_NAMES = `(SELECT * FROM place_names WHERE ${IS_MAJOR}) AS major_names`;
+
+export const selectPlacesBySpelling = defineStatement<SpellingParameters, PlaceRow>(
   selectBestPlaces(`
-    SELECT place_id, alternate_name, weight - levenshtein(normalized_name, $1) AS score
-    FROM place_names
-    WHERE ${hasPrefix('left($1, 1)')} AND ${IS_MAJOR}
-      AND abs(length(normalized_name) - length($1)) <= $2
-      AND levenshtein_less_equal(normalized_name, $1, $2) <= $2
-    UNION ALL
-    SELECT place_id, alternate_name, weight - 1 FROM place_names
-    WHERE normalized_name = ANY ($3) AND ${IS_MAJOR}`),
+    SELECT place_id, alternate_name, weight - distance AS score
+    FROM (${selectSimilarRows(MAJOR_NAMES, 'normalized_name')}) AS similar_names`),
 );

@@ -1,5 +1,6 @@
 import type { Schemas } from '../api.js';
 import type { Queryable } from '../db/pool.js';
+import { buildSpellingParameters } from '../text/spelling.js';
 import { splitQueryWords } from '../text/splitWords.js';
 import { findCountryCodes, getCountryName } from './countries.js';
 import {
@@ -12,10 +13,6 @@ import {
 
 const MAX_SHORT_PREFIX_LENGTH = 3;
 const MAX_AREA_WORD_COUNT = 3;
-const MIN_CORRECTED_LENGTH = 4;
-const MAX_CORRECTED_LENGTH = 40;
-const MIN_LENGTH_FOR_TWO_EDITS = 9;
-const LETTERS = [...'abcdefghijklmnopqrstuvwxyz'];
 
 function findByPrefix(database: Queryable, words: string[]): Promise<PlaceRow[]> {
   const prefix = words.join(' ');
@@ -36,25 +33,9 @@ async function findInArea(database: Queryable, words: string[]): Promise<PlaceRo
   return [];
 }
 
-/** The single mistakes that selectPlacesBySpelling does not find by edit distance. */
-function listSpellingVariants(name: string): string[] {
-  const characters = [...name];
-  const tail = characters.slice(1).join('');
-  const transpositions = characters.slice(1).map((next, index) =>
-    characters
-      .toSpliced(index + 1, 1)
-      .toSpliced(index, 0, next)
-      .join(''),
-  );
-  const firstLetterEdits = LETTERS.flatMap((letter) => [letter + tail, letter + name]);
-  return [...transpositions, ...firstLetterEdits, tail];
-}
-
 async function findBySpelling(database: Queryable, words: string[]): Promise<PlaceRow[]> {
-  const name = words.join(' ');
-  if (name.length < MIN_CORRECTED_LENGTH || name.length > MAX_CORRECTED_LENGTH) return [];
-  const maxDistance = name.length >= MIN_LENGTH_FOR_TWO_EDITS ? 2 : 1;
-  return selectPlacesBySpelling(database, name, maxDistance, listSpellingVariants(name));
+  const parameters = buildSpellingParameters(words.join(' '));
+  return parameters ? selectPlacesBySpelling(database, ...parameters) : [];
 }
 
 export async function searchPlaces(

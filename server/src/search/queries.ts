@@ -9,11 +9,13 @@ import {
   selectStadiums,
   type JsonRow,
 } from '../fixtures/entitySql.js';
+import { selectSimilarRows, type SpellingParameters } from '../text/spelling.js';
 
 const MAX_HIT_COUNT = 6;
 const MAX_MATCH_COUNT = 6;
 /** Names per kind for which fixtures are looked up. An entity can have several names. */
 const MAX_CANDIDATE_COUNT = 24;
+const MAX_SIMILAR_WORD_COUNT = 3;
 
 export interface Hit {
   kind: 'club' | 'stadium' | 'competition';
@@ -56,6 +58,29 @@ export const selectHits = defineStatement<
   ${selectHitsOfKind('club', 'entity_id IN (home_club_id, away_club_id)')}
   UNION ALL ${selectHitsOfKind('stadium', 'stadium_id = entity_id')}
   UNION ALL ${selectHitsOfKind('competition', 'competition_id = entity_id')}`);
+
+export const selectSimilarWords = defineStatement<SpellingParameters, { word: string }>(`
+  SELECT word FROM (${selectSimilarRows('search_words', 'word')}) AS similar_words
+  WHERE word <> $1
+  GROUP BY word
+  ORDER BY min(distance), max(weight) DESC, word
+  LIMIT ${MAX_SIMILAR_WORD_COUNT}`);
+
+/**
+ * Whether `phrase` names a place, unless only as an alternate name of `correction`: Sens is not
+ * Lens, but Milano is Milan.
+ */
+export const selectIsOtherPlace = defineRowStatement<
+  [phrase: string, correction: string],
+  { isOtherPlace: boolean }
+>(`
+  SELECT coalesce(
+    bool_or(alternate_name IS NULL) OR bool_and(place_id NOT IN (
+      SELECT place_id FROM place_names WHERE normalized_name = $2 AND alternate_name IS NULL
+    )),
+    false
+  ) AS "isOtherPlace"
+  FROM place_names WHERE normalized_name = $1`);
 
 export interface Pairing {
   id: string;

@@ -1,5 +1,6 @@
 import type { Queryable } from '../db/pool.js';
 import { splitQueryWords } from '../text/splitWords.js';
+import { listCorrections } from './listCorrections.js';
 import {
   selectHits,
   selectPairings,
@@ -13,6 +14,11 @@ import { formatPrefixQuery } from './searchWords.js';
 const VERSUS_WORDS = new Set(['v', 'vs', 'versus', 'x']);
 /** Each way to divide the words between two clubs costs queries. */
 const MAX_PAIRING_WORD_COUNT = 8;
+
+interface Findings {
+  hits: Hit[];
+  pairings: Pairing[];
+}
 
 async function findHits(database: Queryable, now: Date, words: string[]): Promise<Hit[]> {
   if (words.length === 0) return [];
@@ -46,20 +52,20 @@ async function findClubIds(database: Queryable, now: Date, words: string[]): Pro
 async function findPairings(database: Queryable, now: Date, words: string[]): Promise<Pairing[]> {
   if (words.length > MAX_PAIRING_WORD_COUNT) return [];
   for (let splitIndex = 1; splitIndex < words.length; splitIndex++) {
-    const firstIds = await findClubIds(database, now, words.slice(0, splitIndex));
-    if (firstIds.length === 0) break;
     const secondWords = words.slice(splitIndex);
     if (VERSUS_WORDS.has(secondWords[0] ?? '')) secondWords.shift();
+    // The first word is often one that many clubs share, such as "FC", which is slow to look up.
     const secondIds = await findClubIds(database, now, secondWords);
+    if (secondIds.length === 0) continue;
+    const firstIds = await findClubIds(database, now, words.slice(0, splitIndex));
+    if (firstIds.length === 0) break;
     const pairings = await selectPairings(database, now, firstIds, secondIds);
     if (pairings.length > 0) return pairings;
   }
   return [];
 }
 
-/** Returns SearchResults as JSON text. */
-export async function searchEntities(database: Queryable, now: Date, query: string) {
-  const words = splitQueryWords(query);
+async function findAsTyped(database: Queryable, now: Date, words: string[]): Promise<Findings> {
   const hasVersusWord = words.slice(1, -1).some((word) => VERSUS_WORDS.has(word));
   let hits = await findHits(database, now, words);
   // "arsenal v" is on its way to "arsenal v chelsea".
@@ -69,6 +75,30 @@ export async function searchEntities(database: Queryable, now: Date, query: stri
 
   const mayNameTwoClubs = hasVersusWord || !hits.some(isClubNameHit);
   const pairings = mayNameTwoClubs ? await findPairings(database, now, words) : [];
+  return { hits, pairings };
+}
+
+function isEmpty({ hits, pairings }: Findings): boolean {
+  return hits.length === 0 && pairings.length === 0;
+}
+
+async function findWithCorrection(
+  database: Queryable,
+  now: Date,
+  words: string[],
+): Promise<Findings> {
+  const findings = await findAsTyped(database, now, words);
+  if (!isEmpty(findings)) return findings;
+  for (const correction of await listCorrections(database, words)) {
+    const correctedFindings = await findAsTyped(database, now, correction);
+    if (!isEmpty(correctedFindings)) return correctedFindings;
+  }
+  return findings;
+}
+
+/** Returns SearchResults as JSON text. */
+export async function searchEntities(database: Queryable, now: Date, query: string) {
+  const { hits, pairings } = await findWithCorrection(database, now, splitQueryWords(query));
   const [clubIds, stadiumIds, competitionIds] = groupIdsByKind(hits);
   const pairedClubIds = pairings.flatMap((pairing) => [pairing.homeClubId, pairing.awayClubId]);
 

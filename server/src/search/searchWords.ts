@@ -10,10 +10,23 @@ const WORD_SYNONYMS = new Map([
   ['st', 'saint'],
   ['munchen', 'munich'],
   ['koln', 'cologne'],
+  ['nurnberg', 'nuremberg'],
+  ['sevilla', 'seville'],
+]);
+
+const COMPETITION_NICKNAMES = new Map([
+  ['Premier League', ['EPL']],
+  ['La Liga', ['LaLiga']],
+  ['Major League Soccer', ['MLS']],
+  ['UEFA Champions League', ['Champions League', 'UCL']],
 ]);
 
 /** The tsvector weight that marks the words of a name, as opposed to those of its context. */
 const NAME_WEIGHT = 'A';
+
+export function listCompetitionNames(name: string): string[] {
+  return [name, ...(COMPETITION_NICKNAMES.get(name) ?? [])];
+}
 
 function listSpellings(text: string): string[] {
   const words = [...splitWords(text), ...splitWords(transcribeUmlauts(text))];

@@ -16,8 +16,17 @@ async function describeBestPlace(query: string): Promise<string> {
 
 beforeAll(() =>
   seedDatabase(pool, {
-    stadiums: [{ id: 'st-james-park', lat: 54.9756, lon: -1.6217 }],
-    matches: [{ id: 'newcastle', stadium_id: 'st-james-park' }, { id: 'london' }],
+    stadiums: [
+      { id: 'st-james-park', lat: 54.9756, lon: -1.6217 },
+      { id: 'afas-stadion', lat: 52.6128, lon: 4.7422 },
+      { id: 'yankee-stadium', lat: 40.8296, lon: -73.9262 },
+    ],
+    matches: [
+      { id: 'newcastle', stadium_id: 'st-james-park' },
+      { id: 'alkmaar', stadium_id: 'afas-stadion' },
+      { id: 'new-york', stadium_id: 'yankee-stadium' },
+      { id: 'london' },
+    ],
   }),
 );
 
@@ -45,6 +54,20 @@ describe('GET /v1/places', () => {
   it('prefers a city with matches to a larger namesake', async () => {
     expect(await describeBestPlace('Newcastle')).toBe('Newcastle upon Tyne, GB');
   });
+
+  it('prefers a city to a small namesake near another town’s stadium', async () => {
+    expect(await describeBestPlace('Bergen')).toBe('Bergen, NO');
+  });
+
+  it.each([
+    ['York', 'York, GB'],
+    ['Lund', 'Lund, SE'],
+  ])(
+    'prefers the name "%s" to the start of a metropolis’s alternate name',
+    async (query, expected) => {
+      expect(await describeBestPlace(query)).toBe(expected);
+    },
+  );
 
   it.each([
     ['London', 'London, GB'],

@@ -4,7 +4,7 @@ import { setUpTestDatabase } from '../support/database.js';
 import { getIds, seedDatabase, type Row } from '../support/seed.js';
 import { setUpTestServer } from '../support/server.js';
 
-const { pool, url } = setUpTestDatabase();
+const { pool, url } = setUpTestDatabase({ withGazetteer: true });
 const api = setUpTestServer(url);
 
 const search = (q: string) => api.getBody<Schemas['SearchResults']>('/v1/search', { q });
@@ -27,6 +27,9 @@ beforeAll(() =>
   seedDatabase(pool, {
     competitions: [
       { id: 'ger1', name: 'Bundesliga', country_name: 'Germany' },
+      { id: 'mls', name: 'Major League Soccer' },
+      { id: 'caf-cl', name: 'CAF Champions League' },
+      { id: 'uefa-cl', name: 'UEFA Champions League' },
       { id: 'eng0', name: 'Welsh Premier League' },
       { id: 'wal2', name: 'Premier League 2' },
     ],
@@ -36,6 +39,8 @@ beforeAll(() =>
       { id: 'westfalen', name: 'Signal Iduna Park', city: 'Dortmund', capacity: 81365 },
       { id: 'rote-erde', name: 'Stadion Rote Erde', city: 'Dortmund', capacity: 9999 },
       { id: 'rheinenergie', name: 'RheinEnergieStadion', city: 'Köln' },
+      { id: 'san-siro', name: 'San Siro', city: 'Milan', capacity: 75000 },
+      { id: 'yokohama', name: 'International Stadium', city: 'Yokohama', capacity: 72000 },
     ],
     clubs: [
       buildClub('arsenal', 'Arsenal FC', 'Arsenal FC', { home_stadium_id: 'emirates' }),
@@ -44,6 +49,10 @@ beforeAll(() =>
       buildClub('man-united', 'Manchester United', 'Manchester United'),
       buildClub('gladbach', 'Borussia Mönchengladbach', 'Gladbach'),
       buildClub('dortmund', 'Borussia Dortmund', 'Dortmund', { home_stadium_id: 'westfalen' }),
+      buildClub('inter', 'FC Internazionale', 'Inter', { home_stadium_id: 'san-siro' }),
+      buildClub('sparta', 'Sparta Praha', 'Sparta'),
+      buildClub('lens', 'RC Lens', 'Lens'),
+      buildClub('betis', 'Real Betis Sevilla', 'Betis'),
       buildClub('psg', 'Paris Saint-Germain', 'Paris SG', { abbreviation: 'PSG' }),
       buildClub('fortuna', 'Fortuna Düsseldorf', 'Fortuna'),
       buildClub('widzew', 'Widzew Łódź', 'Widzew'),
@@ -73,6 +82,7 @@ describe('GET /v1/search', () => {
     ['lodz', 'widzew'],
     ['brondby', 'brondby'],
     ['Cologne', 'koln'],
+    ['seville', 'betis'],
   ])('finds the club for "%s"', async (query, expectedId) => {
     expect(getIds((await search(query)).clubs)).toEqual([expectedId]);
   });
@@ -88,6 +98,18 @@ describe('GET /v1/search', () => {
 
   it.each(['bundes', 'germany'])('finds the competition for "%s"', async (query) => {
     expect(getIds((await search(query)).competitions)).toEqual(['ger1']);
+  });
+
+  it.each([
+    ['MLS', 'mls'],
+    ['EPL', 'eng1'],
+    ['champions league', 'uefa-cl'],
+  ])('ranks first the competition that is known as "%s"', async (query, expectedId) => {
+    expect((await search(query)).competitions[0]?.id).toBe(expectedId);
+  });
+
+  it('ranks the stadium of the named club above one whose name starts alike', async () => {
+    expect(getIds((await search('inter')).stadiums)).toEqual(['san-siro', 'yokohama']);
   });
 
   it('ranks the shorter of two competition names first', async () => {
@@ -150,6 +172,36 @@ describe('GET /v1/search', () => {
         competitions: [],
         matches: [],
       });
+    },
+  );
+});
+
+describe('GET /v1/search with a typing mistake', () => {
+  it.each([
+    ['arsnal', 'arsenal'],
+    ['dortmond', 'dortmund'],
+    ['sprus', 'spurs'],
+    ['xhelsea', 'chelsea'],
+    ['manchester unted', 'manchester united'],
+    ['emirtes stadium', 'emirates stadium'],
+    ['bundesligua', 'bundesliga'],
+    ['arsenal v chelsae', 'arsenal v chelsea'],
+  ])('answers "%s" as it answers "%s"', async (query, correctQuery) => {
+    expect(await search(query)).toEqual(await search(correctQuery));
+  });
+
+  it('corrects a query that is also an alternate name of the same city', async () => {
+    expect(getIds((await search('milano')).stadiums)).toEqual(['san-siro']);
+  });
+
+  it('does not correct a query that has results', async () => {
+    expect((await search('pari')).stadiums).toEqual([]);
+  });
+
+  it.each(['Sens', 'Tulsa', 'Isparta'])(
+    'does not correct the city "%s" to a club',
+    async (query) => {
+      expect((await search(query)).clubs).toEqual([]);
     },
   );
 });

@@ -92,5 +92,7 @@ export function setUpTestDatabase({
 
 /** Deletes every competition, stadium, club and match. The gazetteer is kept. */
 export async function clearFixtureData(pool: pg.Pool): Promise<void> {
-  await pool.query('TRUNCATE competitions, stadiums, clubs, matches, search_names CASCADE');
+  await pool.query(
+    'TRUNCATE competitions, stadiums, clubs, matches, search_names, search_words CASCADE',
+  );
 }
