@@ -47,4 +47,10 @@ export const searchStates: ScreenStates = {
     await app.search('arsenal');
     return app.getText('search.offline');
   },
+  async 'search-unreachable'({ app, network }) {
+    await openSearch(app);
+    await network.failRequests('/v1/');
+    await app.search('tokyo');
+    return app.getText('errors.unreachableMessage');
+  },
 };

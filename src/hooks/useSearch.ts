@@ -97,5 +97,5 @@ export function useSearch(text: string) {
     return { query: data.query, places, ...data.hits };
   }, [isSearchable, isOffline, data, query, savedPlaces, storedSet, formatter]);
 
-  return { outcome, isOffline, isFetching: search.isFetching };
+  return { outcome, isOffline, isFetching: search.isFetching, refetch: search.refetch };
 }

@@ -252,6 +252,26 @@ describe('other screens while offline', () => {
     expect(screen.getByLabelText('Madrid, Madrid')).toBeOnTheScreen();
   });
 
+  it('names the connection, not the spelling, when a search finds nothing', async () => {
+    await renderOffline();
+
+    await searchFor('tokyo');
+
+    expect(screen.getByText('Check your connection, then try again.')).toBeOnTheScreen();
+  });
+
+  it('repeats a failed search on Try again', async () => {
+    const api = createFakeFixturesApi();
+    await renderApp({ api });
+    api.failRequests();
+    await searchFor('madrid');
+    api.restoreService();
+
+    await press('Try again');
+
+    expect(screen.getByLabelText('Madrid, Spain')).toBeOnTheScreen();
+  });
+
   it('says that the list of a stadium is partial', async () => {
     await renderOffline();
 

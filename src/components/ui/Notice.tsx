@@ -36,8 +36,8 @@ export function Notice({ icon, tone = 'neutral', title, message, details, action
   );
 }
 
-export function OfflineNotice({ message }: { message: string }) {
-  return <Notice icon="cloud-offline-outline" message={message} />;
+export function OfflineNotice(props: Pick<NoticeProps, 'message' | 'action'>) {
+  return <Notice icon="cloud-offline-outline" {...props} />;
 }
 
 const useStyles = createThemedStyles((colors) => ({

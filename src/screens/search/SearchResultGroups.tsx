@@ -21,13 +21,19 @@ import type { RootNavigation } from '../../navigation/routes';
 
 interface SearchResultGroupsProps {
   outcome: SearchOutcome;
+  isOffline: boolean;
   /** Called for any chosen result. */
   onOpen: () => void;
   /** Also called when the result leads to the Map, from where the user starts a new search. */
   onFinish: () => void;
 }
 
-export function SearchResultGroups({ outcome, onOpen, onFinish }: SearchResultGroupsProps) {
+export function SearchResultGroups({
+  outcome,
+  isOffline,
+  onOpen,
+  onFinish,
+}: SearchResultGroupsProps) {
   const { t } = useTranslation();
   const navigation = useNavigation<RootNavigation>();
   const { getAssociationName } = useFormatter();
@@ -44,7 +50,7 @@ export function SearchResultGroups({ outcome, onOpen, onFinish }: SearchResultGr
         <StatusView
           icon="search"
           title={t('search.noResults', { query })}
-          message={t('search.noResultsHint')}
+          message={t(isOffline ? 'errors.unreachableMessage' : 'search.noResultsHint')}
         />
       </View>
     );

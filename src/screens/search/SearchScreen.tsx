@@ -2,6 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, KeyboardAvoidingView, StyleSheet, View, type TextInput } from 'react-native';
+import { TextButton } from '../../components/ui/Button';
 import { OfflineNotice } from '../../components/ui/Notice';
 import { Screen, ScrollContent } from '../../components/ui/Screen';
 import { SkeletonRows } from '../../components/ui/SkeletonRows';
@@ -18,7 +19,7 @@ export function SearchScreen() {
   const { t } = useTranslation();
   const inputRef = useRef<TextInput>(null);
   const [text, setText] = useState('');
-  const { outcome, isOffline, isFetching } = useSearch(text);
+  const { outcome, isOffline, isFetching, refetch } = useSearch(text);
   const { addSearch } = useRecentSearches();
   const query = text.trim();
   const isEmpty = text === '';
@@ -43,8 +44,20 @@ export function SearchScreen() {
     if (!outcome) return <SkeletonRows layout="icon" rowCount={4} />;
     return (
       <>
-        {isOffline && <OfflineNotice message={t('search.offline')} />}
-        <SearchResultGroups outcome={outcome} onOpen={recordSearch} onFinish={() => setText('')} />
+        {isOffline && (
+          <OfflineNotice
+            message={t('search.offline')}
+            action={
+              <TextButton label={t('common.retry')} color="text" onPress={() => void refetch()} />
+            }
+          />
+        )}
+        <SearchResultGroups
+          outcome={outcome}
+          isOffline={isOffline}
+          onOpen={recordSearch}
+          onFinish={() => setText('')}
+        />
       </>
     );
   }
@@ -63,7 +76,7 @@ export function SearchScreen() {
           onSubmitEditing={recordSearch}
           maxLength={MAX_QUERY_LENGTH}
           enterKeyHint="search"
-          isBusy={isFetching && !isOffline}
+          isBusy={isFetching}
         />
       </View>
       <KeyboardAvoidingView behavior="padding" style={styles.body}>
