@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { findSavedPlace, type NamedPlace } from '../../domain/savedPlaces';
 import { useSavedPlaces } from '../../hooks/useSavedPlaces';
 import { playSelectionHaptic } from '../../services/haptics';
@@ -14,6 +15,8 @@ export function SaveStar({ place }: { place: NamedPlace }) {
       color={savedPlace ? 'star' : 'textSecondary'}
       accessibilityLabel={t(savedPlace ? 'places.unsave' : 'places.save', { place: place.label })}
       onPress={() => {
+        // On Android, the keyboard would cover the toast.
+        Keyboard.dismiss();
         playSelectionHaptic();
         if (savedPlace) deletePlace(savedPlace);
         else void savePlace(place);
