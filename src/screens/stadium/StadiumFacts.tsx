@@ -15,7 +15,7 @@ const UNKNOWN_VALUE = '–';
 
 interface StadiumFactsProps {
   stadium: Stadium;
-  /** Null while only part of the season is known. */
+  /** Null while the season is unpublished, or only part of it is known. */
   matchCount: number | null;
 }
 

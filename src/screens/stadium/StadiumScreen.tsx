@@ -83,7 +83,7 @@ function StadiumSummary({ detail, season }: StadiumSummaryProps) {
       </View>
       <StadiumFacts
         stadium={stadium}
-        matchCount={season.listState === 'complete' ? scheduledCount : null}
+        matchCount={season.listState === 'complete' && matches.length > 0 ? scheduledCount : null}
       />
       <ButtonRow>
         <DirectionsButton stadium={stadium} variant="primary" />
