@@ -34,6 +34,24 @@ it('finds none in a round that television has spread out', () => {
   expect(findPlaceholderTeams([...UNMOVED_MATCHES, '17:30  G v H', '20:00  I v J'], 3)).toEqual([]);
 });
 
+it('finds a midweek round that is uniform except for a match moved to another date', () => {
+  const lines = ['Feb 3 20:00  A v B', 'C v D', 'E v F', 'Apr 21 19:45  G v H'];
+
+  expect(findPlaceholderTeams(lines, 3)).toEqual(['A', 'C', 'E']);
+});
+
+it('infers no default time from rounds without times', () => {
+  const untimedRounds = [2, 3, 4].flatMap((day) => [
+    `▪ Round ${day}`,
+    `Mar ${day}`,
+    'W v X',
+    'Y v Z',
+  ]);
+  const lines = [...UNMOVED_MATCHES, 'Feb 7 14:00  G v H', ...untimedRounds];
+
+  expect(findPlaceholderTeams(lines, 0)).toEqual([]);
+});
+
 it('finds none at a time other than the default', () => {
   const lines = ['Feb 3 19:45  A v B', 'C v D', 'E v F', '20:00  G v H'];
 

@@ -1,12 +1,28 @@
 import { groupBy } from '../groupBy.js';
 import type { SourceMatch } from '../sourceMatch.js';
 
-/** Up to two final rounds are simultaneous by rule, so a third shows a default time. */
-const MIN_DEFAULT_TIME_ROUND_COUNT = 3;
+/** Up to two final rounds are simultaneous by rule, so a third shows that a source has defaults. */
+const MIN_PLACEHOLDER_ROUND_COUNT = 3;
 const MIN_UNMOVED_SHARE = 0.75;
 
 function groupByKickoff(round: SourceMatch[]): SourceMatch[][] {
   return [...groupBy(round, (match) => `${match.localDate} ${match.localTime}`).values()];
+}
+
+/** `uniformTimes` has the time of each of the source's rounds with a single kick-off. */
+function findUnmovedMatches(round: SourceMatch[], uniformTimes: string[]): SourceMatch[] {
+  const group = groupByKickoff(round).find(
+    ({ length }) => length > 1 && length >= round.length * MIN_UNMOVED_SHARE,
+  );
+  if (!group?.[0] || uniformTimes.length < MIN_PLACEHOLDER_ROUND_COUNT) return [];
+  const { localDate, localTime } = group[0];
+  const isDefaultTime =
+    uniformTimes.filter((time) => time === localTime).length >= MIN_PLACEHOLDER_ROUND_COUNT;
+  // Midweek rounds have a default of their own, which is too rare to count.
+  const isOnlyTimeOfDate = round.every(
+    (match) => match.localDate !== localDate || [localTime, null].includes(match.localTime),
+  );
+  return isDefaultTime || isOnlyTimeOfDate ? group : [];
 }
 
 /**
@@ -19,16 +35,7 @@ export function findPlaceholderMatches(matches: SourceMatch[]): Set<SourceMatch>
   const uniformRounds = rounds.filter(
     (round) => round.length > 1 && groupByKickoff(round).length === 1,
   );
-  const hasDefaultTime = ([match]: SourceMatch[]) =>
-    uniformRounds.filter(([other]) => other?.localTime === match?.localTime).length >=
-    MIN_DEFAULT_TIME_ROUND_COUNT;
-  const unmovedGroups = rounds.flatMap((round) =>
-    groupByKickoff(round).filter(
-      (group) =>
-        group.length > 1 &&
-        group.length >= round.length * MIN_UNMOVED_SHARE &&
-        hasDefaultTime(group),
-    ),
-  );
-  return new Set([...uniformRounds, ...unmovedGroups].flat());
+  const uniformTimes = uniformRounds.flatMap(([match]) => match?.localTime ?? []);
+  const unmovedMatches = rounds.flatMap((round) => findUnmovedMatches(round, uniformTimes));
+  return new Set([...uniformRounds.flat(), ...unmovedMatches]);
 }
