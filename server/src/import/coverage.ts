@@ -17,7 +17,7 @@ export interface CoverageRow {
 const COVERED_SHARE = 0.8;
 
 function createCoverageRow({ competition, seasons, error }: CompetitionReport): CoverageRow {
-  const [latest] = seasons;
+  const latest = seasons.at(-1);
   const located = latest?.matches.filter((match) => match.stadium) ?? [];
   return {
     id: competition.id,

@@ -16,7 +16,7 @@ import type { DateOrder } from './parsers/kickoffCells.js';
 import { parseFixtures, type SourceFile } from './parsers/parseFixtures.js';
 import { selectUnfinishedSeasons } from './publish/matchRow.js';
 import { createResolvers } from './resolve/resolveMatches.js';
-import { inferSeason } from './sources/seasons.js';
+import { splitIntoSeasons } from './sources/seasons.js';
 import {
   createSourceReader,
   readConfiguredFixtures,
@@ -137,8 +137,8 @@ export async function importConfiguredSources(
 }
 
 /**
- * Loads the catalog if it changed, then replaces one season of one competition with `file`. Throws
- * nothing for a faulty file: the report's `error` says why it was refused.
+ * Loads the catalog if it changed, then replaces the seasons that `file` has of one competition.
+ * Throws nothing for a faulty file: the report's `error` says why it was refused.
  */
 export async function importFixtureFile(
   pool: pg.Pool,
@@ -152,7 +152,7 @@ export async function importFixtureFile(
     if (matches.length === 0) throw new InputError(`${options.file.location}: no match found`);
     return {
       sourceName: options.sourceName ?? OPERATOR_SOURCE_NAME,
-      seasons: [{ season: inferSeason(competition, matches, options.now), matches }],
+      seasons: splitIntoSeasons(competition, matches, options.now),
       missingSeasons: [],
     };
   });

@@ -123,6 +123,47 @@ describe('configured sources', () => {
   });
 });
 
+describe('a source without a season in its location', () => {
+  const NEXT_SEASON_LINES = ['Aug 14 2027  South v West', 'Aug 21 2027  West v North'];
+
+  async function importCalendar(...lines: string[]): Promise<void> {
+    writeDataFile('competitions.csv', DATA_FILES['competitions.csv'].replace('-{season}', ''));
+    writeDataFile('league.txt', lines.join('\n'));
+    await importSources();
+  }
+
+  it('keeps the id of a match that moves as the next season is appended', async () => {
+    await importCalendar('Feb 6 2027  North v South');
+
+    await importCalendar('Feb 7 2027  North v South', ...NEXT_SEASON_LINES);
+
+    expect((await selectMatches()).map((match) => match.id)).toEqual([
+      'league-2026-27-north-south',
+      'league-2027-28-south-west',
+      'league-2027-28-west-north',
+    ]);
+  });
+
+  it('applies an override of the running season after the next is appended', async () => {
+    writeDataFile(
+      'match-overrides.csv',
+      'competition_id,season,home_team,away_team,status\nleague,2026-27,North,South,cancelled',
+    );
+
+    await importCalendar('Feb 6 2027  North v South', ...NEXT_SEASON_LINES);
+
+    expect((await selectMatches())[0]).toMatchObject({ status: 'cancelled' });
+  });
+
+  it('keeps a match postponed beyond the last month in its season', async () => {
+    const lines = [1, 2, 3, 4, 5].map((day) => `May ${day} 2027  North v South`);
+
+    await importCalendar(...lines, 'Jul 3 2027  West v North');
+
+    expect((await selectMatches()).at(-1)).toMatchObject({ season: 2026 });
+  });
+});
+
 describe('readSourceFile', () => {
   function writeFile(content: string | Buffer): string {
     const path = join(createTemporaryDirectory(), 'fixtures.csv');

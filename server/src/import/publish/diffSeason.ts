@@ -59,7 +59,7 @@ export function diffSeason(
   { season, matches }: ResolvedSeason,
   storedRows: MatchRow[],
 ): SeasonDiff {
-  // A file without a season in its name can span two, so a row at one of its kick-offs counts too.
+  // A file can keep a few matches of another season, so a row at one of its kick-offs counts too.
   const kickoffTimes = new Set(matches.map((match) => match.kickoff?.kickoff_utc.getTime()));
   const seasonRows = storedRows.filter((row) => row.season === season);
   const overlappingRows = storedRows.filter(

@@ -5,7 +5,7 @@ import type { Catalog, ClubRow, StadiumRow } from '../config/projectCatalog.js';
 import { InputError } from '../InputError.js';
 import { isUndecided } from '../parsers/statusText.js';
 import type { MatchStatus, SourceMatch } from '../sourceMatch.js';
-import type { SeasonFixtures } from '../sources/sourceReader.js';
+import type { SeasonFixtures } from '../sources/seasons.js';
 import type { UnresolvedName } from './closestNames.js';
 import { createClubResolver, type ClubResolution, type ClubResolver } from './clubResolver.js';
 import { calculateKickoff, type Kickoff } from './kickoff.js';

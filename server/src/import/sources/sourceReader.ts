@@ -3,14 +3,13 @@ import { join, resolve } from 'node:path';
 import type { Competition } from '../config/competitions.js';
 import { InputError } from '../InputError.js';
 import { parseFixtures, type SourceFile } from '../parsers/parseFixtures.js';
-import type { SourceMatch } from '../sourceMatch.js';
 import { isUrl, MissingFileError, readSourceFile, UnreachableHostError } from './readSourceFile.js';
-import { expandSourcePattern, getSeasonOfDate, inferSeason } from './seasons.js';
-
-export interface SeasonFixtures {
-  season: number;
-  matches: SourceMatch[];
-}
+import {
+  expandSourcePattern,
+  getSeasonOfDate,
+  splitIntoSeasons,
+  type SeasonFixtures,
+} from './seasons.js';
 
 export interface SourceFixtures {
   sourceName: string;
@@ -112,8 +111,10 @@ export async function readConfiguredFixtures(
       fixtures.missingSeasons.push(season);
       continue;
     }
-    const fileSeason = hasSeasonToken ? season : inferSeason(competition, matches, now);
-    fixtures.seasons.unshift({ season: fileSeason, matches });
+    const seasons = hasSeasonToken
+      ? [{ season, matches }]
+      : splitIntoSeasons(competition, matches, now);
+    fixtures.seasons.unshift(...seasons);
     if (isLatestOnly) break;
   }
   return fixtures;
