@@ -81,6 +81,17 @@ describe('match ids', () => {
     ]);
   });
 
+  it('keeps each id in its round when both meetings are swapped', async () => {
+    const buildText = (first: string, second: string) =>
+      buildSeason('▪ Round 5', `Feb 6  ${first}`, '▪ Round 24', `Apr 3  ${second}`);
+    await importText(buildText('North v South', 'South v North'));
+    const ids = await selectIds();
+
+    await importText(buildText('South v North', 'North v South'));
+
+    expect(await selectIds()).toEqual(ids);
+  });
+
   it('gives the return match of another round its own id', async () => {
     await importText(buildSeason('▪ Round 5', 'Jan 2  North v South'));
     await importText(buildSeason('▪ Round 24', 'Mar 6  South v North'));

@@ -28,13 +28,13 @@ function isSameRoundOrKickoff(match: ResolvedMatch, row: MatchRow): boolean {
 /** From the most to the least certain. */
 const PAIRING_RULES: PairingRule[] = [
   (match, row) => hasSameClubs(match, row) && match.roundName === row.round_name,
-  // The source renamed the round.
-  (match, row) => hasSameClubs(match, row) && canReplace(match, row),
   // The clubs swapped home and away.
   (match, row) =>
     match.homeClub.id === row.away_club_id &&
     match.awayClub.id === row.home_club_id &&
     isSameRoundOrKickoff(match, row),
+  // The source renamed the round.
+  (match, row) => hasSameClubs(match, row) && canReplace(match, row),
   // The opponent's name became resolvable, or stopped being so.
   (match, row) =>
     match.homeClub.id === row.home_club_id &&
