@@ -28,6 +28,12 @@ describe('spreadsheet files', () => {
     expect(inspect('a.csv', text)).toEqual([EXPECTED_MATCH]);
   });
 
+  it.each(['Venue name', 'Stadium Name'])('reads the venue from the column "%s"', (header) => {
+    const text = `${HEADER},${header}\n2027-01-16,15:00,North,South,Wembley`;
+
+    expect(parseFixtureCsv(text, DEFAULT_CSV_LAYOUT)).toMatchObject([{ venue: 'Wembley' }]);
+  });
+
   it('recognises CSV without an extension', () => {
     expect(inspect('https://example.org/export', CLEAN_TEXT)).toEqual([EXPECTED_MATCH]);
   });
@@ -74,7 +80,7 @@ describe('spreadsheet files', () => {
 describe('date order', () => {
   it('refuses an ambiguous date with its line and the option', () => {
     expect(() => inspectRows('2027-01-16,,A,B', '', '03/04/2027,,C,D')).toThrow(
-      /line 4: date "03\/04\/2027" is ambiguous; pass --date-order dmy/,
+      /line 4: date "03\/04\/2027" is ambiguous; .*pass --date-order dmy/,
     );
   });
 

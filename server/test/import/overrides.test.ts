@@ -45,6 +45,20 @@ it("reads the time in the stadium's zone", async () => {
   expect(await selectMatches()).toMatchObject([{ kickoff_utc: new Date('2027-01-17T20:00Z') }]);
 });
 
+it.each(['17/01/2027', '1/17/2027'])('reads the spreadsheet date %s', async (date) => {
+  writeOverride(`league,2026-27,North,South,,${date},14:00`);
+
+  await importText(buildSeason('Jan 16  North v South'));
+
+  expect(await selectMatches()).toMatchObject([{ kickoff_utc: new Date('2027-01-17T14:00Z') }]);
+});
+
+it('refuses an ambiguous date with a remedy that applies to overrides', async () => {
+  writeOverride('league,2026-27,North,South,,03/04/2027');
+
+  await expect(importText(PLACEHOLDER_ROUND)).rejects.toThrow(/line 2: .*; write dates as YYYY/);
+});
+
 it('locates a neutral final', async () => {
   writeOverride('cup,2026-27,North,South,,,,,National Stadium');
 

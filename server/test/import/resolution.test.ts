@@ -121,6 +121,7 @@ it.each([
   ['1st Phase - 31', true, 'Matchday 31'],
   ['8. Round (datum TBC)', true, 'Matchday 8'],
   ['7', true, 'Matchday 7'],
+  ['7.0', true, 'Matchday 7'],
   ['Championship, Matchday 2', true, 'Championship, Matchday 2'],
   ['2. Runde', false, 'Round 2'],
   ['３回戦', false, 'Round 3'],

@@ -1,5 +1,5 @@
 import { InputError } from '../InputError.js';
-import { parseKickoffCells } from '../parsers/kickoffCells.js';
+import { inferDateOrder, parseKickoffCells } from '../parsers/kickoffCells.js';
 import { MATCH_STATUSES, type MatchStatus } from '../sourceMatch.js';
 import {
   allowEmpty,
@@ -56,6 +56,8 @@ export function readOverrides(
       if (!row.date && !row.time && !row.status && !row.venue) {
         throw new InputError('one of date, time, status and venue is required');
       }
+      // Rows come and go, so one row's date does not prove the order of another's.
+      const dateCell = row.date ?? '';
       return {
         lineNumber,
         competitionId: getCompetition(competitions, row.competition_id).id,
@@ -63,7 +65,7 @@ export function readOverrides(
         homeTeam: row.home_team,
         awayTeam: row.away_team,
         round: row.round,
-        ...parseKickoffCells(row.date ?? '', row.time ?? '', null),
+        ...parseKickoffCells(dateCell, row.time ?? '', inferDateOrder([dateCell])),
         status: row.status,
         venue: row.venue,
       };

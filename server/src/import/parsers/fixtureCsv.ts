@@ -9,7 +9,7 @@ const DEFAULT_COLUMNS = {
   time: ['time', 'kickoff', 'kickoff_time', 'start_time', 'local_time', 'ko'],
   home_team: ['home_team', 'home', 'team_1'],
   away_team: ['away_team', 'away', 'team_2'],
-  venue: ['venue', 'stadium', 'ground', 'location'],
+  venue: ['venue', 'venue_name', 'stadium', 'stadium_name', 'ground', 'location'],
   round: ['round', 'matchday', 'round_number'],
   status: ['status'],
   score: ['score', 'result', 'ft'],

@@ -35,7 +35,7 @@ function parseDateCell(cell: string, dateOrder: DateOrder | null) {
   if (!parts?.year) throw new InputError(`date "${cell}" must be a full date such as 2027-04-03`);
   if (parts.isNumeric && dateOrder === null && parts.day !== parts.month) {
     throw new InputError(
-      `date "${cell}" is ambiguous; pass --date-order dmy (day first) or --date-order mdy (month first), or write dates as YYYY-MM-DD`,
+      `date "${cell}" is ambiguous; write dates as YYYY-MM-DD or, for a fixture file on the command line, pass --date-order dmy (day first) or --date-order mdy (month first)`,
     );
   }
   const isMonthFirst = parts.isNumeric && dateOrder === 'mdy';

@@ -6,7 +6,7 @@ const REWRITES: [RegExp, string][] = [
     'Round $1',
   ],
   [
-    /^(?:round |week |matchweek |gameweek |spieltag |jornada |第)?(\d+)(?:\. (?:round|runde|spieltag)|節)?$/i,
+    /^(?:round |week |matchweek |gameweek |spieltag |jornada |第)?(\d+)(?:\. (?:round|runde|spieltag)|節|\.0)?$/i,
     'Round $1',
   ],
   [/^(\d+)回戦$/, 'Round $1'],
