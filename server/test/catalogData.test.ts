@@ -173,6 +173,10 @@ describe('clubs.csv', () => {
     expect(findInvalidIds(clubs, (club) => pattern.test(club[column]))).toEqual([]);
   });
 
+  it('has no short name shared by two clubs, because lists mix countries', () => {
+    expect(findDuplicates(clubs.map((club) => normalizeName(club.short_name)))).toEqual([]);
+  });
+
   it('references only stadiums that exist', () => {
     const stadiumIds = new Set(stadiums.map((stadium) => stadium.id));
 
